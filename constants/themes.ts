@@ -1,0 +1,43 @@
+import type { Palette } from './palette';
+
+export const LIGHT_PALETTE: Palette = {
+  scheme: 'light',
+  background: '#F0F4F8',
+  surface: '#FFFFFF',
+  card: '#FFFFFF',
+  inset: '#F6F8FB',
+  neutralTint: '#E2E8F0',
+  text: '#0B1120',
+  secondaryText: '#526077',
+  accent: '#1D4ED8',
+  accentTint: '#DEE8FB',
+  onAccent: '#FFFFFF',
+  danger: '#B91C1C',
+  dangerTint: '#FDE8E8',
+  success: '#166534',
+  warning: '#92400E',
+  border: '#DAE0E8',
+  inputBorder: '#7C8AA0',
+  gradient: ['#0F172A', '#1E3A8A', '#1D4ED8'],
+};
+
+export const DARK_PALETTE: Palette = {
+  scheme: 'dark',
+  background: '#0B1120',
+  surface: '#131D35',
+  card: '#1A2540',
+  inset: '#0F1829',
+  neutralTint: '#131D35',
+  text: '#F0F4FF',
+  secondaryText: '#A3B1C9',
+  accent: '#93B4FF',
+  accentTint: '#1B2F5E',
+  onAccent: '#0B1120',
+  danger: '#FCA5A5',
+  dangerTint: '#3A1720',
+  success: '#6EE7B7',
+  warning: '#FCD34D',
+  border: '#2A3652',
+  inputBorder: '#7C8AA0',
+  gradient: ['#0F172A', '#1E3A8A', '#1D4ED8'],
+};
