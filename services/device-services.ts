@@ -1,0 +1,22 @@
+import { deviceClipboard } from './clipboard';
+import { DeviceDatePicker } from './date-picker';
+import { deviceFiles } from './files';
+import { deviceHaptics } from './haptics';
+import { deviceLocaleSource } from './locale';
+import { deviceNotifications } from './notifications';
+import { deviceRandomSource } from './random';
+import type { Services } from './services';
+import { deviceStorage } from './storage';
+
+export function createDeviceServices(): Services {
+  return {
+    storage: deviceStorage,
+    haptics: deviceHaptics,
+    clipboard: deviceClipboard,
+    random: deviceRandomSource,
+    locale: deviceLocaleSource,
+    files: deviceFiles,
+    notifications: deviceNotifications,
+    DatePicker: DeviceDatePicker,
+  };
+}
