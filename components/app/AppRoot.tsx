@@ -1,0 +1,19 @@
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import type { Services } from '@/services/services';
+import { AppProviders } from './AppProviders';
+
+// AppShell hides the splash screen when the first frame is ready.
+void preventAutoHideAsync();
+
+const routes = require.context('../../app');
+
+/** The root component of both entry points. */
+export function AppRoot({ services }: { services: Services }): ReactNode {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routes} />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,116 @@
+import { Portal } from '@gorhom/portal';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FIXED_COLORS } from '@/constants/palette';
+import { GUTTER, RADIUS, SPACE, TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { createStyleHook, PaletteContext, usePalette } from '@/context/palette';
+import { useIsAnimationEnabled } from '@/context/settings';
+import { AppText } from './AppText';
+import { useHideScreens } from './OverlayHost';
+import { useAnnouncement } from './use-announcement';
+import { useBackHandler } from './use-back-handler';
+
+type Props = {
+  title: string;
+  message?: string;
+  /** Called by Android's back button, the screen reader's escape gesture and a tap outside. */
+  onClose: () => void;
+  placement?: 'center' | 'bottom';
+  /** Stays visible under the scrolling body. */
+  footer?: ReactNode;
+  /** Rendered through a portal: the state of a text input must live in a component inside the dialog. */
+  children?: ReactNode;
+};
+
+/** A modal panel, shown while it is mounted. */
+export function Dialog(props: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <Portal>
+      <PaletteContext value={palette}>
+        <DialogPanel {...props} />
+      </PaletteContext>
+    </Portal>
+  );
+}
+
+/** For a component that is itself inside a Portal because it holds the state of a text input. */
+export function DialogPanel({
+  title,
+  message,
+  onClose,
+  placement = 'center',
+  footer,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAnimationEnabled = useIsAnimationEnabled();
+  useHideScreens();
+  useBackHandler(onClose);
+  useAnnouncement(title);
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      entering={isAnimationEnabled ? FadeIn.duration(TRANSITION_DURATION_MS) : undefined}
+      style={styles.scrim}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <View
+          style={[
+            styles.area,
+            styles[placement],
+            { paddingTop: insets.top + SPACE.md, paddingBottom: insets.bottom + SPACE.md },
+          ]}
+        >
+          <View style={styles.panel}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+              <View style={styles.heading}>
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+              </View>
+              {children}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+/** `button` makes the buttons of a footer share its width. `rows` lets ListRow reach the panel's edges. */
+export const dialogStyles = StyleSheet.create({
+  button: { flexGrow: 1, flexBasis: 110 },
+  rows: { marginHorizontal: -SPACE.lg },
+});
+
+const useStyles = createStyleHook((palette) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: FIXED_COLORS.scrim },
+  keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+  area: { flex: 1, alignItems: 'center', paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  center: { justifyContent: 'center' },
+  bottom: { justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    overflow: 'hidden',
+    borderRadius: RADIUS.large,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  body: { gap: SPACE.md, padding: SPACE.lg, paddingTop: 20 },
+  heading: { gap: SPACE.xs },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xs },
+}));

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import { FONT_FAMILY } from '@/constants/tokens';
+import { usePalette } from '@/context/palette';
+import { getFittedFontSize } from '@/lib/text-metrics';
+import { getTextColor, type TextColor } from './AppText';
+
+const LINE_HEIGHT_RATIO = 1.2;
+
+type Props = {
+  text: string;
+  maxFontSize: number;
+  color?: TextColor;
+  align?: 'left' | 'center' | 'right';
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+/** One bold line that shrinks to its container's width, so that no digit is cut off. Its height is constant. */
+export function FittedNumber({
+  text,
+  maxFontSize,
+  color = 'text',
+  align = 'left',
+  style,
+  testID,
+}: Props): ReactNode {
+  const palette = usePalette();
+  const [width, setWidth] = useState(Infinity);
+  const fontSize = getFittedFontSize(text, width, maxFontSize);
+  return (
+    <View
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width || Infinity)}
+      style={[styles.container, { height: Math.ceil(maxFontSize * LINE_HEIGHT_RATIO) }, style]}
+    >
+      <Text
+        testID={testID}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[
+          styles.text,
+          {
+            fontSize,
+            lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO),
+            textAlign: align,
+            color: getTextColor(palette, color),
+          },
+        ]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', justifyContent: 'center' },
+  text: { fontFamily: FONT_FAMILY.bold, fontVariant: ['tabular-nums'] },
+});

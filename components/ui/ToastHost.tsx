@@ -1,0 +1,71 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { GUTTER, RADIUS, SPACE, TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { createStyleHook } from '@/context/palette';
+import { useIsAnimationEnabled } from '@/context/settings';
+import { useStores } from '@/context/stores';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const DURATIONS_MS = { info: 2500, error: 5000 };
+
+// Below the header, so that a toast covers neither the keypad, the keyboard nor the Undo button.
+const TOP_OFFSET = 68;
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const { toasts } = useStores();
+  const toast = useStore(toasts, (state) => state.toast);
+  const insets = useSafeAreaInsets();
+  const isAnimationEnabled = useIsAnimationEnabled();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(toasts.dismiss, DURATIONS_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast, toasts]);
+
+  if (!toast) return null;
+  const isError = toast.tone === 'error';
+  return (
+    <Animated.View
+      entering={isAnimationEnabled ? FadeIn.duration(TRANSITION_DURATION_MS) : undefined}
+      style={[styles.area, { top: insets.top + TOP_OFFSET }]}
+    >
+      <View role="alert" testID="toast" style={styles.toast}>
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'danger' : 'accent'} />
+        <AppText variant="control" style={styles.message}>
+          {toast.message}
+        </AppText>
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  area: {
+    position: 'absolute',
+    left: GUTTER + SPACE.sm,
+    right: GUTTER + SPACE.sm,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  message: { flexShrink: 1 },
+}));
