@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppShell } from '@/components/app/AppShell';
 import { ScreenStack } from '@/components/app/ScreenStack';
+import { TimerAlert } from '@/components/tools/egg-timer/TimerAlert';
 
 // A deep link opens its screen on top of the calculator.
 export const unstable_settings = { anchor: 'index' };
@@ -9,6 +10,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppShell>
       <ScreenStack />
+      <TimerAlert />
     </AppShell>
   );
 }
