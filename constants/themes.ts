@@ -1,43 +1,30 @@
-import type { Palette } from './palette';
+import { BLACK_PALETTE, EMBER_PALETTE, FOREST_PALETTE, NEON_PALETTE, NIGHT_PALETTE } from './dark-palettes';
+import { DAY_PALETTE, IRIS_PALETTE, MINT_PALETTE, PAPER_PALETTE, ROSE_PALETTE } from './light-palettes';
+import type { ColorScheme, Palette } from './palette';
 
-export const LIGHT_PALETTE: Palette = {
-  scheme: 'light',
-  background: '#F0F4F8',
-  surface: '#FFFFFF',
-  card: '#FFFFFF',
-  inset: '#F6F8FB',
-  neutralTint: '#E2E8F0',
-  text: '#0B1120',
-  secondaryText: '#526077',
-  accent: '#1D4ED8',
-  accentTint: '#DEE8FB',
-  onAccent: '#FFFFFF',
-  danger: '#B91C1C',
-  dangerTint: '#FDE8E8',
-  success: '#166534',
-  warning: '#92400E',
-  border: '#DAE0E8',
-  inputBorder: '#7C8AA0',
-  gradient: ['#0F172A', '#1E3A8A', '#1D4ED8'],
+/** `id` is stored in the settings, so it must not change. */
+export type Theme = { id: string; name: string; isPremium: boolean; palette: Palette };
+
+/** The `themeId` setting that selects the default theme of the system's color scheme. */
+export const SYSTEM_THEME_ID = 'system';
+
+export const DEFAULT_THEMES: Record<ColorScheme, Theme> = {
+  light: { id: 'day', name: 'Day', isPremium: false, palette: DAY_PALETTE },
+  dark: { id: 'night', name: 'Night', isPremium: false, palette: NIGHT_PALETTE },
 };
 
-export const DARK_PALETTE: Palette = {
-  scheme: 'dark',
-  background: '#0B1120',
-  surface: '#131D35',
-  card: '#1A2540',
-  inset: '#0F1829',
-  neutralTint: '#131D35',
-  text: '#F0F4FF',
-  secondaryText: '#A3B1C9',
-  accent: '#93B4FF',
-  accentTint: '#1B2F5E',
-  onAccent: '#0B1120',
-  danger: '#FCA5A5',
-  dangerTint: '#3A1720',
-  success: '#6EE7B7',
-  warning: '#FCD34D',
-  border: '#2A3652',
-  inputBorder: '#7C8AA0',
-  gradient: ['#0F172A', '#1E3A8A', '#1D4ED8'],
-};
+export const LIGHT_PALETTE = DEFAULT_THEMES.light.palette;
+export const DARK_PALETTE = DEFAULT_THEMES.dark.palette;
+
+export const THEMES: Theme[] = [
+  DEFAULT_THEMES.light,
+  { id: 'paper', name: 'Paper', isPremium: false, palette: PAPER_PALETTE },
+  { id: 'mint', name: 'Mint', isPremium: true, palette: MINT_PALETTE },
+  { id: 'rose', name: 'Rose', isPremium: true, palette: ROSE_PALETTE },
+  { id: 'iris', name: 'Iris', isPremium: true, palette: IRIS_PALETTE },
+  DEFAULT_THEMES.dark,
+  { id: 'black', name: 'Black', isPremium: false, palette: BLACK_PALETTE },
+  { id: 'forest', name: 'Forest', isPremium: true, palette: FOREST_PALETTE },
+  { id: 'ember', name: 'Ember', isPremium: true, palette: EMBER_PALETTE },
+  { id: 'neon', name: 'Neon', isPremium: true, palette: NEON_PALETTE },
+];
