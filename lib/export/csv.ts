@@ -2,8 +2,11 @@ import Papa from 'papaparse';
 import { roundForDisplay } from '@/lib/number-format/format-number';
 import type { NumberFormat } from '@/lib/number-format/number-format';
 
-/** A string is always text. `{ number }` holds a decimal string that a spreadsheet reads as a number. */
-export type CsvCell = string | { number: string };
+/**
+ * A string is never evaluated as a formula, but a spreadsheet may read it as a date. `{ userText }` always
+ * stays text. `{ number }` holds a decimal string that a spreadsheet reads as a number.
+ */
+export type CsvCell = string | { userText: string } | { number: string };
 
 // Excel reads a CSV file as UTF-8 only when it starts with a byte order mark.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -11,8 +14,23 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // A spreadsheet evaluates a cell that starts with one of these, also after white space.
 const FORMULA_PREFIX = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 
+// Month names in English and the main European languages, and the letters in `9 am`, `1e5` and ISO 8601.
+const DATE_OR_NUMBER_WORD =
+  /^(?:(?:jan|ene|gen|f[eé][bv]|m[aä]r|a[bpv]r|ma[giy]|ju[iln]|giu|lug|a[gou][goû]|se[pt]|o[cktu]t|nov|d[eéi][cz]).{0,6}|[ap]m?|[etz])$/i;
+const BOOLEAN_OR_ERROR = /^\s*(?:true|false|#[A-Z/\d]+[!?]?)\s*$/i;
+
+/** Whether a spreadsheet may convert `text` to a date, time, number, boolean or error value. */
+function isConvertible(text: string): boolean {
+  if (!/\d/.test(text)) return BOOLEAN_OR_ERROR.test(text);
+  return (text.match(/\p{L}+/gu) ?? []).every((word) => DATE_OR_NUMBER_WORD.test(word));
+}
+
+/** CSV has no cell types and spreadsheets ignore quoting, so a leading apostrophe is what forces text. */
 function formatCell(cell: CsvCell, format: NumberFormat): string {
   if (typeof cell === 'string') return FORMULA_PREFIX.test(cell) ? `'${cell}` : cell;
+  if ('userText' in cell) {
+    return isConvertible(cell.userText) ? `'${cell.userText}` : formatCell(cell.userText, format);
+  }
   return roundForDisplay(cell.number).replace('.', format.decimalSeparator);
 }
 
