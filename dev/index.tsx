@@ -3,10 +3,17 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { AppRoot } from '@/components/app/AppRoot';
 import { createDeviceServices } from '@/services/device-services';
+import { registerBillingControls } from './billing-controls';
+import { createFakeBilling } from './fakes/fake-billing';
 import { createPreviewServices } from './preview/preview-services';
 
+const deviceServices = createDeviceServices();
+const billing = createFakeBilling(deviceServices.storage);
+registerBillingControls(billing);
+
 const services = {
-  ...createDeviceServices(),
+  ...deviceServices,
+  billing,
   ...(Platform.OS === 'web' ? createPreviewServices() : {}),
 };
 

@@ -1,3 +1,5 @@
+import { storeBillingModule } from '@/modules/store-billing';
+import { createBilling } from './billing';
 import { deviceClipboard } from './clipboard';
 import { DeviceDatePicker } from './date-picker';
 import { deviceFiles } from './files';
@@ -11,6 +13,7 @@ import { deviceStorage } from './storage';
 export function createDeviceServices(): Services {
   return {
     storage: deviceStorage,
+    billing: createBilling(storeBillingModule),
     haptics: deviceHaptics,
     clipboard: deviceClipboard,
     random: deviceRandomSource,

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { DatePicker } from './date-picker';
 import type { Files } from './files';
@@ -10,6 +11,7 @@ import type { KeyValueStorage } from './storage';
 /** Every outside dependency. An entry point creates them and passes them to the root component. */
 export type Services = {
   storage: KeyValueStorage;
+  billing: Billing;
   haptics: Haptics;
   clipboard: Clipboard;
   random: RandomSource;

@@ -3,6 +3,7 @@ import type { Clipboard } from '@/services/clipboard';
 import type { HapticEffect, Haptics } from '@/services/haptics';
 import type { DeviceLocale } from '@/services/locale';
 import type { Services } from '@/services/services';
+import { createFakeBilling } from './fake-billing';
 import { createFakeFiles } from './fake-files';
 import { createFakeNotifications } from './fake-notifications';
 import { createMemoryStorage } from './memory-storage';
@@ -47,8 +48,10 @@ function createFakeHaptics(): Haptics & { effects: HapticEffect[] } {
 
 /** Services for tests and benchmarks, which run in Node. */
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  const storage = overrides.storage ?? createMemoryStorage();
   return {
-    storage: createMemoryStorage(),
+    storage,
+    billing: createFakeBilling(storage),
     haptics: createFakeHaptics(),
     clipboard: createFakeClipboard(),
     random: { fillRandomValues: (values) => void getRandomValues(values), createId: randomUUID },
