@@ -21,9 +21,9 @@ export function invertHistoryChange({ addedEntries, removedEntries }: HistoryCha
   return { addedEntries: removedEntries, removedEntries: addedEntries };
 }
 
-/** Drops the oldest unpinned entries to stay within the limit. Returns null when pinned entries fill it. */
+/** At the limit, drops the oldest unpinned entry. Returns null when every entry is pinned. */
 export function getAppendChange(history: HistoryEntry[], entry: HistoryEntry): HistoryChange | null {
-  const excessCount = Math.max(0, history.length + 1 - MAX_HISTORY_ENTRY_COUNT);
-  const removedEntries = history.filter(({ pinned }) => !pinned).slice(0, excessCount);
-  return removedEntries.length < excessCount ? null : { addedEntries: [entry], removedEntries };
+  if (history.length < MAX_HISTORY_ENTRY_COUNT) return { addedEntries: [entry], removedEntries: [] };
+  const oldestEntry = history.find(({ pinned }) => !pinned);
+  return oldestEntry ? { addedEntries: [entry], removedEntries: [oldestEntry] } : null;
 }

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import type { RecordDefinition } from './record-definition';
+import { PARSE_CONFIG, type RecordDefinition } from './record-definition';
 
 export const FORMAT_VERSION = 1;
 
 const envelopeSchema = v.object({
   version: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  data: v.unknown(),
+  data: v.optional(v.unknown()),
 });
 
 export type DecodedRecord<Data> = { status: 'valid' | 'corrupt' | 'newer-version'; data: Data };
@@ -20,7 +20,7 @@ export function decodeRecord<Data>(text: string, definition: RecordDefinition<Da
   if (!envelope.success) return { status: 'corrupt', data: definition.recover(undefined) };
   const { version, data } = envelope.output;
   if (version > FORMAT_VERSION) return { status: 'newer-version', data: definition.recover(undefined) };
-  const result = v.safeParse(definition.schema, data);
+  const result = v.safeParse(definition.schema, data, PARSE_CONFIG);
   return result.success
     ? { status: 'valid', data: result.output }
     : { status: 'corrupt', data: definition.recover(data) };

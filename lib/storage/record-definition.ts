@@ -1,5 +1,8 @@
 import * as v from 'valibot';
 
+/** Stops at the first issue, so that a pattern never runs on text that exceeds its maximum length. */
+export const PARSE_CONFIG = { abortEarly: true };
+
 /** Describes one stored JSON record. */
 export type RecordDefinition<Data> = {
   key: string;
@@ -20,7 +23,7 @@ export function defineObjectRecord<Entries extends v.ObjectEntries>(
   function recover(data: unknown): typeof defaults {
     if (!v.is(v.record(v.string(), v.unknown()), data)) return defaults;
     const validFields = Object.entries(schema.entries).flatMap(([name, fieldSchema]) => {
-      const result = v.safeParse(fieldSchema, data[name]);
+      const result = v.safeParse(fieldSchema, data[name], PARSE_CONFIG);
       return result.success ? [[name, result.output]] : [];
     });
     return { ...defaults, ...Object.fromEntries(validFields) };
@@ -36,7 +39,7 @@ export function defineListRecord<Item>(
   function recover(data: unknown): Item[] {
     if (!Array.isArray(data)) return [];
     return data.flatMap((item) => {
-      const result = v.safeParse(itemSchema, item);
+      const result = v.safeParse(itemSchema, item, PARSE_CONFIG);
       return result.success ? [result.output] : [];
     });
   }

@@ -23,6 +23,7 @@ export function createWriteQueue(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function writePending(): Promise<boolean> {
+    let isFailing = false;
     try {
       while (pendingWrites.length > 0) {
         const write = pendingWrites[0];
@@ -30,15 +31,13 @@ export function createWriteQueue(
         // The head was replaced during the await if a newer write superseded it.
         if (pendingWrites[0] === write) pendingWrites.shift();
       }
-      onFailureChange(false);
-      return true;
     } catch {
-      onFailureChange(true);
+      isFailing = true;
       retryTimer = setTimeout(flush, RETRY_DELAY_MS);
-      return false;
-    } finally {
-      activeFlush = null;
     }
+    activeFlush = null;
+    onFailureChange(isFailing);
+    return !isFailing;
   }
 
   function flush(): Promise<boolean> {

@@ -93,6 +93,8 @@ export async function loadSessionListStore(dependencies: SessionDependencies): P
   const loadAll = (): Promise<void> => (allSessionsPromise ??= readAllSessions());
 
   function select(session: SessionStore): void {
+    const { active, sessions } = store.getState();
+    if (session === active || !sessions.includes(session)) return;
     store.setState({ active: session });
     saveList();
   }
@@ -120,6 +122,7 @@ export async function loadSessionListStore(dependencies: SessionDependencies): P
       const previousSession = remaining[Math.max(0, sessions.indexOf(session) - 1)];
       store.setState({ sessions: remaining, active: active === session ? previousSession : active });
       saveList();
+      await session.close();
       await removeDeletedRecords();
     },
   };

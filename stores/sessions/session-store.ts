@@ -39,6 +39,8 @@ export type SessionStore = StoreApi<SessionState> & {
   perform(action: SessionAction): void;
   undo(): void;
   redo(): void;
+  /** Stops storing changes. Resolves when the store can queue no further write. */
+  close(): Promise<void>;
 };
 
 export function createSessionStore(initialSession: Session, dependencies: SessionDependencies): SessionStore {
@@ -51,6 +53,7 @@ export function createSessionStore(initialSession: Session, dependencies: Sessio
   }));
   let storage: JournalStorage | null = null;
   let storagePromise: Promise<JournalStorage> | null = null;
+  let isClosed = false;
   const deferredOperations: ((storage: JournalStorage) => void)[] = [];
 
   function loadJournal(): Promise<JournalStorage> {
@@ -64,6 +67,7 @@ export function createSessionStore(initialSession: Session, dependencies: Sessio
   }
 
   function runWithJournal(operation: (storage: JournalStorage) => void): void {
+    if (isClosed) return;
     if (storage) return operation(storage);
     deferredOperations.push(operation);
     void loadJournal();
@@ -146,10 +150,14 @@ export function createSessionStore(initialSession: Session, dependencies: Sessio
     update(changes) {
       const session = { ...store.getState().session, ...changes };
       store.setState({ session });
-      repository.write(getSessionKey(id), session);
+      if (!isClosed) repository.write(getSessionKey(id), session);
     },
     perform,
     undo: () => runWithJournal(undoStep),
     redo: () => runWithJournal(redoStep),
+    async close() {
+      isClosed = true;
+      await storagePromise;
+    },
   };
 }
