@@ -13,7 +13,17 @@ export function formatDisplayValue(
 ): string {
   const { expression, displayValue, justEvaluated } = state;
   if (displayValue === ERROR_VALUE) return ERROR_VALUE;
+  if (expression === '') return '0';
   if (justEvaluated || !LONE_TYPED_NUMBER.test(expression))
     return formatNumber(displayValue, format, decimalPlaces);
   return localizeNumber(expression.replace('−', displayValue === '0' ? '' : '-'), format);
+}
+
+/** Returns the large line as the clipboard holds it: ungrouped, with an ASCII minus that other apps read. */
+export function formatDisplayValueForCopy(
+  state: CalculatorState,
+  format: NumberFormat,
+  decimalPlaces: number | null,
+): string {
+  return formatDisplayValue(state, { ...format, groupSeparator: '' }, decimalPlaces).replaceAll('−', '-');
 }

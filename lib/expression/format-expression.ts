@@ -6,7 +6,8 @@ export type DisplayToken = Token & { displayText: string; isBinaryOperator: bool
 
 function formatToken({ type, text }: Token, format: NumberFormat): string {
   if (type === 'value') return formatNumber(text.slice(1, -1), format);
-  return type === 'number' ? localizeNumber(text, format) : text;
+  if (type === 'number') return localizeNumber(text, format);
+  return text === '=' ? ' =' : text;
 }
 
 /** A binary operator's `displayText` includes a space on each side. */
