@@ -9,5 +9,6 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
+  extra: { router: { sitemap: false }, supportsRTL: false },
   experiments: { reactCompiler: expo.experiments.reactCompiler },
 };
