@@ -14,9 +14,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // A spreadsheet evaluates a cell that starts with one of these, also after white space.
 const FORMULA_PREFIX = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 
-// Month names in English and the main European languages, and the letters in `9 am`, `1e5` and ISO 8601.
+// English and German month names, and the letters in `9 am`, `1e5` and ISO 8601 timestamps.
 const DATE_OR_NUMBER_WORD =
-  /^(?:(?:jan|ene|gen|f[eé][bv]|m[aä]r|a[bpv]r|ma[giy]|ju[iln]|giu|lug|a[gou][goû]|se[pt]|o[cktu]t|nov|d[eéi][cz]).{0,6}|[ap]m?|[etz])$/i;
+  /^(?:jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|märz?|apr(?:il)?|ma[iy]|jun[ei]?|jul[iy]?|aug(?:ust)?|sept?|o[ck]t(?:ober)?|(?:sept|nov|de[cz])(?:ember)?|[ap]m?|[etz])$/i;
 const BOOLEAN_OR_ERROR = /^\s*(?:true|false|#[A-Z/\d]+[!?]?)\s*$/i;
 
 /** Whether a spreadsheet may convert `text` to a date, time, number, boolean or error value. */

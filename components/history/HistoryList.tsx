@@ -1,0 +1,107 @@
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { GUTTER, SPACE } from '@/constants/tokens';
+import { useLocale } from '@/context/locale';
+import { formatDay, formatTime } from '@/lib/history/format-timestamp';
+import type { HistoryEntry, HistoryOperator } from '@/lib/history/history-entry';
+import { createHistoryRows, type HistoryRow } from '@/lib/history/history-rows';
+import type { SearchQuery } from '@/lib/history/search-query';
+import { HistoryCard } from './HistoryCard';
+
+const BATCH_ROW_COUNT = 8;
+const RENDERED_VIEWPORT_COUNT = 3;
+
+type RowProps = {
+  query: SearchQuery;
+  onInsert: (entry: HistoryEntry) => void;
+  onOpenMenu: (entry: HistoryEntry) => void;
+};
+
+type Props = RowProps & {
+  /** Ordered oldest first. */
+  entries: HistoryEntry[];
+  /** A change of `operator` or `query` scrolls to the top. */
+  operator: HistoryOperator | null;
+  emptyState: ReactElement;
+};
+
+export function HistoryList({
+  entries,
+  query,
+  operator,
+  emptyState,
+  onInsert,
+  onOpenMenu,
+}: Props): ReactNode {
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+  const [now] = useState(Date.now);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, operator]);
+
+  function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
+    if (row.type === 'entry') {
+      return (
+        <EntryRow entry={row.entry} now={now} query={query} onInsert={onInsert} onOpenMenu={onOpenMenu} />
+      );
+    }
+    return (
+      <SectionLabel style={styles.heading}>
+        {row.type === 'day-heading' ? formatDay(row.timestamp, now) : 'Pinned'}
+      </SectionLabel>
+    );
+  }
+
+  return (
+    <BottomSheetFlatList
+      ref={listRef}
+      testID="history-list"
+      data={createHistoryRows(entries)}
+      renderItem={renderRow}
+      initialNumToRender={BATCH_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
+      windowSize={RENDERED_VIEWPORT_COUNT}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={BottomInset}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+type EntryRowProps = RowProps & { entry: HistoryEntry; now: number };
+
+function EntryRow({ entry, now, query, onInsert, onOpenMenu }: EntryRowProps): ReactNode {
+  const { languageTag } = useLocale();
+  return (
+    <View style={styles.entry}>
+      <HistoryCard
+        entry={entry}
+        // A pinned entry has no day heading.
+        timeLabel={entry.pinned ? formatDay(entry.createdAt, now) : formatTime(entry.createdAt, languageTag)}
+        query={query}
+        actions={{ onInsert: () => onInsert(entry), onOpenMenu: () => onOpenMenu(entry) }}
+      />
+    </View>
+  );
+}
+
+/** Lets the last row scroll clear of the keyboard and the home indicator. */
+function BottomInset(): ReactNode {
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { bottom } = useSafeAreaInsets();
+  return <View style={{ height: Math.max(keyboardHeight, bottom) + SPACE.sm }} />;
+}
+
+// Rows are spaced by their own padding, because the list does not measure a container's gap.
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER },
+  heading: { paddingVertical: SPACE.sm },
+  entry: { paddingBottom: SPACE.sm },
+});
