@@ -42,7 +42,7 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
 
   function openEntryMenu(entry: HistoryEntry): void {
     Keyboard.dismiss();
-    playHaptic('selection');
+    playHaptic('long-press');
     setMenuEntry(entry);
   }
 
