@@ -5,9 +5,10 @@ import { decimalStringSchema } from '@/lib/storage/field-schemas';
 /** Inclusive bounds, unless `isMinExclusive`. A field reads them from the schema's metadata for its message. */
 export type InputRange = { min: string; max: string; isMinExclusive?: boolean; isInteger?: boolean };
 
-function isInRange(text: string, { min, max, isMinExclusive }: InputRange): boolean {
+export function isInRange(text: string, { min, max, isMinExclusive, isInteger }: InputRange): boolean {
   if (!v.is(decimalStringSchema, text)) return false;
   const value = new Decimal(text);
+  if (isInteger && !value.isInteger()) return false;
   return (isMinExclusive ? value.gt(min) : value.gte(min)) && value.lte(max);
 }
 
@@ -38,3 +39,5 @@ export const percentSchema = createDecimalInputSchema({ min: '0', max: '100' });
 
 /** Fraction digits of the currency: 2 for USD, 0 for JPY, 3 for KWD. */
 export const currencyDigitsSchema = v.optional(createIntegerInputSchema(0, 4), 2);
+
+export const personCountSchema = v.optional(createIntegerInputSchema(1, 100), 1);

@@ -1,0 +1,67 @@
+import Slider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TARGET_SIZE } from '@/constants/tokens';
+import { usePalette } from '@/context/palette';
+import { Decimal } from '@/lib/decimal';
+import type { Field } from '@/lib/tools/form/fields';
+import { useIsPageActive } from './carousel-context';
+import { FieldFrame } from './FieldFrame';
+import { PagingLock } from './PagingLock';
+
+type Props = {
+  label: string;
+  /** For a slider under a number field, which shows the label and the error. */
+  isLabelHidden?: boolean;
+  valueText?: string;
+  field: Field;
+  min: number;
+  max: number;
+  step?: number;
+};
+
+export function SliderField({
+  label,
+  isLabelHidden,
+  valueText,
+  field,
+  min,
+  max,
+  step = 1,
+}: Props): ReactNode {
+  const palette = usePalette();
+  const isPageActive = useIsPageActive();
+  const value = Math.min(max, Math.max(min, Number(field.value) || min));
+  return (
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      valueText={valueText}
+      error={isLabelHidden ? undefined : field.error}
+    >
+      <PagingLock>
+        <Slider
+          // The slider measures its position when it mounts, which may be while its page is off screen.
+          key={String(isPageActive)}
+          accessibilityLabel={label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={Math.round(value)}
+          aria-valuetext={valueText}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          tapToSeek
+          onValueChange={(position) => field.onChange(new Decimal(position).toNearest(step).toString())}
+          minimumTrackTintColor={palette.accent}
+          maximumTrackTintColor={palette.inputBorder}
+          thumbTintColor={palette.accent}
+          style={styles.slider}
+        />
+      </PagingLock>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: MIN_TARGET_SIZE } });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { contentStyles, ScrollContent } from '@/components/ui/ScrollContent';
+import { SPACE } from '@/constants/tokens';
+import { ToolPageFooter } from './ToolPageFooter';
+import { usePageLayout } from './use-page-layout';
+
+const MAX_SIDE_BY_SIDE_WIDTH = 1080;
+
+type Props = {
+  /** Stays in view above the scrolling inputs, or beside them in landscape. */
+  result?: ReactNode;
+  /** Stays in view below the scrolling inputs. */
+  actions?: ReactNode;
+  /** False hides "Reset to defaults", which empties the tool's stored values. */
+  isResettable?: boolean;
+  children: ReactNode;
+};
+
+export function ToolPage({ result, actions, isResettable = true, children }: Props): ReactNode {
+  const isSideBySide = usePageLayout().isSideBySide && result !== undefined;
+  return (
+    <View style={[styles.page, isSideBySide && styles.sideBySide]}>
+      {result !== undefined && (
+        <ScrollView
+          scrollEnabled={isSideBySide}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={[styles.scrollView, isSideBySide ? styles.resultBeside : styles.resultAbove]}
+          contentContainerStyle={[contentStyles.column, styles.bar, isSideBySide && styles.resultColumn]}
+        >
+          {result}
+        </ScrollView>
+      )}
+      <View style={styles.inputs}>
+        <ScrollContent style={styles.scrollView}>
+          {children}
+          <ToolPageFooter isResettable={isResettable} />
+        </ScrollContent>
+        {actions && <View style={[contentStyles.column, styles.bar]}>{actions}</View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, width: '100%', alignSelf: 'center' },
+  sideBySide: { flexDirection: 'row', maxWidth: MAX_SIDE_BY_SIDE_WIDTH },
+  // Leaves horizontal drags to the carousel.
+  scrollView: { touchAction: 'pan-y' },
+  resultAbove: { flexGrow: 0, flexShrink: 0 },
+  resultBeside: { flexGrow: 0, width: '46%' },
+  resultColumn: { paddingRight: 0 },
+  bar: { paddingBottom: SPACE.sm },
+  inputs: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useIsPageActive } from './carousel-context';
+
+const ANNOUNCEMENT_DELAY_MS = 800;
+
+/** Has the screen reader speak the visible page's result once it has stopped changing. */
+export function useResultAnnouncement(result: string | null | undefined): void {
+  const isPageActive = useIsPageActive();
+  const announce = useEffectEvent(() => {
+    if (result && isPageActive) AccessibilityInfo.announceForAccessibility(result);
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => announce(), ANNOUNCEMENT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [result]);
+}

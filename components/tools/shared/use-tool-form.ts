@@ -1,0 +1,59 @@
+import type * as v from 'valibot';
+import { useLocale } from '@/context/locale';
+import { useRecord } from '@/context/stores';
+import { createFields, type Fields } from '@/lib/tools/form/fields';
+import type { ToolFormDefinition } from '@/lib/tools/form/form-definition';
+import { restoreValues } from '@/lib/tools/form/restore-values';
+import { validateValues } from '@/lib/tools/form/validate-values';
+import { defineToolRecord } from '@/lib/tools/tool-record';
+import { useCurrency } from './use-formatters';
+
+export type ToolForm<Inputs, Values> = {
+  /** What the controls hold, valid or not. */
+  values: Values;
+  /** The schema's output, or null while a field is empty or invalid. */
+  inputs: Inputs | null;
+  fields: Fields<Values>;
+  /** The message of a failed check that is not forwarded to a field. */
+  error: string | undefined;
+  /** Changes several fields in one write. */
+  setValues: (changes: Partial<Values>) => void;
+};
+
+/** Holds a tool's inputs in its stored record, which is written on every change. */
+export function useToolForm<Schema extends v.GenericSchema, Values extends Record<string, unknown>>({
+  toolId,
+  schema,
+  getDefaults,
+  getHiddenFields,
+}: ToolFormDefinition<Schema, Values>): ToolForm<v.InferOutput<Schema>, Values> {
+  const { numberFormat, measurementSystem, device } = useLocale();
+  const currencyDigits = useCurrency().digits;
+  const record = useRecord(defineToolRecord(toolId));
+
+  const defaults = getDefaults({ measurementSystem, regionCode: device.regionCode });
+  const values = restoreValues(schema, defaults, record.data.values);
+  const hiddenValues = Object.fromEntries((getHiddenFields?.(values) ?? []).map((name) => [name, undefined]));
+  const { inputs, errors } = validateValues(
+    schema,
+    { ...values, ...hiddenValues, currencyDigits },
+    numberFormat,
+  );
+
+  // Every field is stored, so a later change of the measurement system does not change a typed value's unit.
+  function update(getNextValues: (values: Values) => Values): void {
+    record.update((state) => ({
+      toolId,
+      values: getNextValues(restoreValues(schema, defaults, state.values)),
+      updatedAt: Date.now(),
+    }));
+  }
+
+  return {
+    values,
+    inputs,
+    fields: createFields(schema, { value: values, path: '', errors, update }),
+    error: errors[''],
+    setValues: (changes) => update((current) => ({ ...current, ...changes })),
+  };
+}

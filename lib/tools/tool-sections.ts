@@ -1,0 +1,26 @@
+import { TOOL_CATALOG, TOOL_CATEGORY_TITLES, TOOL_IDS, type ToolId } from '@/constants/tool-catalog';
+import { filterByQuery } from '@/lib/text-search';
+
+export type ToolSection = { title: string; toolIds: ToolId[] };
+
+export function searchTools(query: string): ToolId[] {
+  return filterByQuery(TOOL_IDS, query, (toolId) => {
+    const { title, description, synonyms } = TOOL_CATALOG[toolId];
+    return [title, description, ...synonyms];
+  });
+}
+
+/** Returns the non-empty sections of the grid: the matches of `query`, or else favorites and each category. */
+export function getToolSections(query: string, favoriteToolIds: ToolId[]): ToolSection[] {
+  const sections =
+    query.trim() === ''
+      ? [
+          { title: 'Favorites', toolIds: [...new Set(favoriteToolIds)] },
+          ...Object.entries(TOOL_CATEGORY_TITLES).map(([category, title]) => ({
+            title,
+            toolIds: TOOL_IDS.filter((toolId) => TOOL_CATALOG[toolId].category === category),
+          })),
+        ]
+      : [{ title: 'Results', toolIds: searchTools(query) }];
+  return sections.filter((section) => section.toolIds.length > 0);
+}
