@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -18,7 +19,6 @@ import {
 } from '@/lib/history/search-query';
 import { formatNumber } from '@/lib/number-format/format-number';
 import { getFittedFontSize } from '@/lib/text-metrics';
-import { HighlightedText } from './HighlightedText';
 
 const RESULT_FONT_SIZES = { comfortable: 22, compact: 17 };
 

@@ -1,9 +1,9 @@
 import { VALUE_PATTERN } from '@/lib/expression/tokenize';
 import { roundForDisplay } from '@/lib/number-format/format-number';
 import { MINUS_SIGN } from '@/lib/number-format/number-format';
+import { foldText } from '@/lib/text-match';
 import type { HistoryEntry, HistoryOperator } from './history-entry';
 import type { SearchQuery } from './search-query';
-import { foldText } from './text-match';
 
 export type HistoryFilter = {
   query: SearchQuery;

@@ -1,6 +1,6 @@
 import { normalizeNumericText } from '@/lib/number-format/normalize-text';
 import { MINUS_SIGN, type NumberFormat } from '@/lib/number-format/number-format';
-import { findMatchRanges, foldText, type TextRange } from './text-match';
+import { findMatchRanges, foldText, type TextRange } from '@/lib/text-match';
 
 /** A field matches when it contains any of the terms of its kind. A blank query has no terms. */
 export type SearchQuery = {

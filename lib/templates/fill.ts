@@ -5,7 +5,7 @@ import { completeExpression } from '@/lib/expression/complete-expression';
 import { evaluateTree, type Bindings } from '@/lib/expression/evaluate';
 import { EXPRESSION_ERROR_MESSAGES } from '@/lib/expression/expression-error';
 import { tokenize, toValueText, type Token } from '@/lib/expression/tokenize';
-import type { NumberFormat } from '@/lib/number-format/number-format';
+import { MINUS_SIGN, type NumberFormat } from '@/lib/number-format/number-format';
 import { parseNumber } from '@/lib/number-format/parse-number';
 import type { Result } from '@/lib/result';
 import type { Formula } from './formula';
@@ -22,6 +22,16 @@ export function parseFillValue(text: string, format: NumberFormat): Result<strin
   return value;
 }
 
+/** Whether `text` may be on its way to a valid number: empty, a lone sign, or digits amid grouping. */
+export function isIncompleteNumber(text: string): boolean {
+  return /^\s*[-−]?(?:[\d\s.,'’]*[\s.,'’]\d{0,2})?$/.test(text);
+}
+
+export function toggleSign(text: string): string {
+  const unsignedText = text.replace(/^\s*[-−–+]?/, '');
+  return /^\s*[-−–]/.test(text) ? unsignedText : MINUS_SIGN + unsignedText;
+}
+
 /** A negative value gets parentheses, because `−5^2` is −25. */
 function getFilledText({ type, text }: Token, values: Bindings): string {
   const value = type === 'placeholder' ? values.get(text.slice(1, -1)) : undefined;
@@ -29,7 +39,7 @@ function getFilledText({ type, text }: Token, values: Bindings): string {
   return new Decimal(value).lt(0) ? `(${toValueText(value)})` : toValueText(value);
 }
 
-/** Returns stored expression text that evaluates as `formula` does with `values`. */
+/** Returns expression text that evaluates as `formula` does with `values`. Unbound placeholders remain. */
 export function createFilledExpression(formula: Formula, values: Bindings): string {
   const texts = tokenize(formula.source).map((token) => getFilledText(token, values));
   return completeExpression(texts.join(''));

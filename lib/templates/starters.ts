@@ -1,9 +1,12 @@
 import type { TemplateFields } from './template-list';
 
-export type Starter = { description: string; fields: TemplateFields };
+export type StarterId = 'sales-tax' | 'markup' | 'margin';
+
+type Starter = { id: StarterId; description: string; fields: TemplateFields };
 
 export const STARTERS: Starter[] = [
   {
+    id: 'sales-tax',
     description: 'Price including tax',
     fields: {
       name: 'Sales tax',
@@ -13,6 +16,7 @@ export const STARTERS: Starter[] = [
     },
   },
   {
+    id: 'markup',
     description: 'Selling price from a cost',
     fields: {
       name: 'Markup',
@@ -22,6 +26,7 @@ export const STARTERS: Starter[] = [
     },
   },
   {
+    id: 'margin',
     description: 'Profit as a percent of the price',
     fields: {
       name: 'Margin',

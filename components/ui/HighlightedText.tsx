@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { FIXED_COLORS } from '@/constants/palette';
-import type { TextRange } from '@/lib/history/text-match';
+import type { TextRange } from '@/lib/text-match';
 
 type Props = {
   text: string;
