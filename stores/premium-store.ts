@@ -51,9 +51,18 @@ export function createPremiumStore({
     entitlement.update((cached) => (cached.premium === answer.premium ? cached : answer));
   }
 
+  /** An offline store answers from its cache, which can be empty. A price query shows that it is reachable. */
+  async function confirmFreeAnswer(answer: Entitlement): Promise<Entitlement> {
+    if (!answer.premium) await billing.getPrice();
+    return answer;
+  }
+
   async function refreshEntitlement(): Promise<void> {
     const sequence = ++lastSequence;
-    const answer = await billing.getEntitlement().catch(() => null);
+    const answer = await billing
+      .getEntitlement()
+      .then((result) => (entitlement.getState().data.premium ? confirmFreeAnswer(result) : result))
+      .catch(() => null);
     if (answer) applyEntitlement(answer, sequence);
   }
 
@@ -65,6 +74,7 @@ export function createPremiumStore({
 
   function applyAnswer(request: BillingRequest, answer: Entitlement): BillingOutcome {
     applyEntitlement(answer, ++lastSequence);
+    store.setState({ isAwaitingApproval: false });
     if (request === 'buy') return 'purchased';
     return answer.premium ? 'restored' : 'nothing-to-restore';
   }
@@ -72,11 +82,14 @@ export function createPremiumStore({
   async function sendRequest(request: BillingRequest): Promise<BillingOutcome | null> {
     if (store.getState().activeRequest) return null;
     store.setState({ activeRequest: request });
-    const outcome = await billing[request]().then(
-      (answer) => applyAnswer(request, answer),
-      (error: BillingError) => error.code,
-    );
-    store.setState({ activeRequest: null, isAwaitingApproval: outcome === 'pending' });
+    const outcome = await billing[request]()
+      .then(confirmFreeAnswer)
+      .then(
+        (answer) => applyAnswer(request, answer),
+        (error: BillingError) => error.code,
+      );
+    store.setState({ activeRequest: null });
+    if (outcome === 'pending') store.setState({ isAwaitingApproval: true });
     return outcome;
   }
 

@@ -1,31 +1,16 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { SPACE } from '@/constants/tokens';
 import { useStores } from '@/context/stores';
-import type { BillingOutcome } from '@/lib/premium/billing-outcome';
-import type { BillingRequest } from '@/stores/premium-store';
 import { OutcomeNotice } from './OutcomeNotice';
+import type { PurchaseFlow } from './use-purchase-flow';
 
 /** Buy and Restore, under the outcome of the last request. */
-export function PurchaseControls(): ReactNode {
-  const { premium } = useStores();
-  const { activeRequest, isAwaitingApproval, price } = useStore(premium);
-  const [outcome, setOutcome] = useState<BillingOutcome | null>(isAwaitingApproval ? 'pending' : null);
+export function PurchaseControls({ outcome, sendRequest }: PurchaseFlow): ReactNode {
+  const { activeRequest, price } = useStore(useStores().premium);
   const buyLabel = price === null ? 'Buy Premium' : `Buy for ${price}`;
-
-  useEffect(() => {
-    void premium.loadPrice().then((isLoaded) => {
-      if (!isLoaded) setOutcome((current) => current ?? 'unavailable');
-    });
-  }, [premium]);
-
-  async function sendRequest(request: BillingRequest): Promise<void> {
-    setOutcome(null);
-    setOutcome(await premium.sendRequest(request));
-  }
-
   return (
     <View style={styles.controls}>
       {outcome && <OutcomeNotice outcome={outcome} />}

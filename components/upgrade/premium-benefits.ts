@@ -16,14 +16,14 @@ export const PREMIUM_BENEFITS: PremiumBenefit[] = [
     feature: 'sessions',
     icon: 'layers-outline',
     title: `${MAX_SESSION_COUNT} sessions`,
-    description: 'Each with its own history and memory',
+    description: 'Separate history and memory',
     headline: 'Unlock a session for every job',
   },
   {
     feature: 'templates',
     icon: 'documents-outline',
     title: 'Templates',
-    description: 'Save a formula, fill in the blanks',
+    description: 'Save formulas and reuse them',
     headline: 'Unlock templates for your formulas',
   },
   {
@@ -31,13 +31,13 @@ export const PREMIUM_BENEFITS: PremiumBenefit[] = [
     icon: 'arrow-undo-outline',
     title: 'Undo and redo',
     description: `Go back up to ${MAX_UNDO_STEP_COUNT} steps`,
-    headline: 'Unlock undo for any mistake',
+    headline: 'Unlock undo and redo for mistakes',
   },
   {
     feature: 'slots',
     icon: 'grid-outline',
     title: `${PREMIUM_SLOT_COUNT} memory slots`,
-    description: 'Twice as many in every session',
+    description: 'Twice as many per session',
     headline: 'Unlock twice the memory slots',
   },
   {

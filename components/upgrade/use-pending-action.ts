@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { navigateBack } from '@/components/ui/ScreenHeader';
 import { useIsPremium } from '@/context/premium';
 import { useStores } from '@/context/stores';
+import { BILLING_OUTCOME_MESSAGES } from '@/lib/premium/billing-outcome';
 
 /**
  * Closes the calling screen when premium unlocks the action that opened it. The action runs on unmount, so that
@@ -10,12 +12,13 @@ import { useStores } from '@/context/stores';
 export function usePendingAction(): void {
   const { premium, toasts } = useStores();
   const isPremium = useIsPremium();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!isPremium || !premium.getState().pendingAction) return;
-    toasts.show('Premium unlocked');
+    if (!isFocused || !isPremium || !premium.getState().pendingAction) return;
+    toasts.show(BILLING_OUTCOME_MESSAGES.purchased);
     navigateBack();
-  }, [isPremium, premium, toasts]);
+  }, [isFocused, isPremium, premium, toasts]);
 
   useEffect(() => premium.settlePendingAction, [premium]);
 }
