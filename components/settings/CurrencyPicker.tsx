@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import type { PickerOption } from '@/components/tools/shared/OptionPickerDialog';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { MessageState } from '@/components/ui/MessageState';
+import { navigateBack } from '@/components/ui/ScreenHeader';
+import { contentStyles } from '@/components/ui/ScrollContent';
+import { SearchField } from '@/components/ui/SearchField';
+import type { Currency } from '@/constants/currencies';
+import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/context/locale';
+import { useSetting, useUpdateSettings } from '@/context/settings';
+import { getCurrencyName, searchCurrencies } from '@/lib/settings/currency-search';
+import { listStyles } from './list-styles';
+
+function createOption({ code, name, symbol }: Currency): PickerOption<string | null> {
+  return { value: code, label: name, description: symbol === code ? code : `${code} · ${symbol}` };
+}
+
+export function CurrencyPicker(): ReactNode {
+  const [query, setQuery] = useState('');
+  const { device } = useLocale();
+  const selectedCode = useSetting('currencyCode');
+  const updateSettings = useUpdateSettings();
+
+  const matches = searchCurrencies(query).map(createOption);
+  const options =
+    query.trim() === ''
+      ? [
+          { value: null, label: 'Match device', description: getCurrencyName(device.currencyCode) },
+          ...matches.filter(({ value }) => value === selectedCode),
+          ...matches.filter(({ value }) => value !== selectedCode),
+        ]
+      : matches;
+
+  function selectCurrency(currencyCode: string | null): void {
+    updateSettings({ currencyCode });
+    navigateBack();
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
+      <View style={[contentStyles.column, styles.search]}>
+        <SearchField label="Search currencies" value={query} onChangeText={setQuery} />
+      </View>
+      <FlatList
+        role="radiogroup"
+        accessibilityLabel="Currency"
+        data={options}
+        keyExtractor={({ label }) => label}
+        renderItem={({ item: { value, label, description } }) => (
+          <ListRow
+            role="radio"
+            aria-checked={value === selectedCode}
+            title={label}
+            subtitle={description}
+            accessory={
+              value === selectedCode ? <Icon name="checkmark-circle" size={22} color="accent" /> : null
+            }
+            onPress={() => selectCurrency(value)}
+          />
+        )}
+        ListEmptyComponent={
+          <MessageState
+            icon="search-outline"
+            title="No matching currency"
+            hint="Try its name, like “euro,” or its three-letter code."
+          />
+        }
+        initialNumToRender={14}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={listStyles.rows}
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 }, search: { paddingBottom: SPACE.sm } });

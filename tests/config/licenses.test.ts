@@ -1,0 +1,33 @@
+// When one of these fails, run `node dev/licenses/generate.mjs`.
+import licenses from '@/constants/licenses.json';
+import lockfile from '@/package-lock.json';
+import manifest from '@/package.json';
+
+const ASSET_NAMES = ['Space Grotesk', 'Ionicons', 'EFF Short Wordlist'];
+
+function getLicenseText(name) {
+  return licenses.texts[licenses.works.find((work) => work.name === name).textIndex];
+}
+
+test('every runtime dependency is listed', () => {
+  const listedNames = licenses.works.map(({ name }) => name);
+  expect(Object.keys(manifest.dependencies).filter((name) => !listedNames.includes(name))).toEqual([]);
+});
+
+test('every listed package is installed under the listed license', () => {
+  const installed = Object.entries(lockfile.packages).map(
+    ([directory, { license }]) => `${directory.split('node_modules/').at(-1)}: ${license}`,
+  );
+  const listed = licenses.works
+    .filter(({ name }) => !ASSET_NAMES.includes(name))
+    .map(({ name, license }) => `${name}: ${license}`);
+  expect(listed.filter((entry) => !installed.includes(entry))).toEqual([]);
+});
+
+test.each([
+  ['Space Grotesk', 'SIL OPEN FONT LICENSE Version 1.1'],
+  ['Ionicons', 'Copyright (c) 2015-present Ionic'],
+  ['EFF Short Wordlist', 'Electronic Frontier Foundation'],
+])('%s has its license text', (name, expectedText) => {
+  expect(getLicenseText(name)).toContain(expectedText);
+});
