@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import {
   AndroidImportance,
@@ -13,6 +12,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
+import appConfig from '@/app.json';
 
 const TIMER_NOTIFICATION_ID = 'egg-timer';
 const TIMER_CHANNEL_ID = 'timer';
@@ -80,7 +80,7 @@ export const deviceNotifications: Notifications = {
 
   async openExactAlarmSettings() {
     await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
-      data: `package:${Constants.expoConfig?.android?.package}`,
+      data: `package:${appConfig.expo.android.package}`,
     });
   },
 };
