@@ -39,6 +39,7 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
   const styles = useStyles();
   const { numberFormat } = useLocale();
   const density = useSetting('historyDensity');
+  const isCompact = density === 'compact';
   const expression = formatExpression(entry.expression, numberFormat);
   const result = formatNumber(entry.result, numberFormat, useSetting('decimalPlaces'));
 
@@ -48,8 +49,8 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
 
   const content = (
     <>
-      <View style={styles.line}>
-        <AppText variant="caption" color="secondaryText" style={styles.wrappingText}>
+      <View style={[styles.line, styles.expressionLine]}>
+        <AppText variant={isCompact ? 'caption' : 'body'} color="secondaryText" style={styles.wrappingText}>
           <HighlightedText text={expression} ranges={findNumericMatches(expression, query, numberFormat)} />
         </AppText>
         <View style={styles.time}>
@@ -60,7 +61,7 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
         </View>
       </View>
       <AppText
-        variant={density === 'compact' ? 'heading' : 'title'}
+        variant={isCompact ? 'heading' : 'title'}
         maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, maxResultSize / resultSize)}
         style={{ fontSize: resultSize }}
       >
@@ -130,7 +131,8 @@ const useStyles = createStyleHook((palette) => ({
   comfortable: { gap: 2, paddingVertical: SPACE.md },
   compact: { paddingVertical: 6 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  expressionLine: { alignItems: 'baseline' },
   wrappingText: { flex: 1 },
-  time: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  time: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
   noteIcon: { paddingTop: 2 },
 }));

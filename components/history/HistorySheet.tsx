@@ -59,6 +59,8 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
         topInset={insets.top + (height > MAX_SHORT_WINDOW_HEIGHT ? HEADER_HEIGHT : SPACE.md)}
         enableDynamicSizing={false}
         enableOverDrag={false}
+        // Removes the padding that the sheet reserves below the window for over-drag.
+        overDragResistanceFactor={0}
         enablePanDownToClose
         enableBlurKeyboardOnGesture
         animationConfigs={ANIMATION_CONFIG}

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { SPACE } from '@/constants/tokens';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { MAX_FIXED_FONT_SCALE, RADIUS, SPACE } from '@/constants/tokens';
+import { createStyleHook } from '@/context/palette';
 import { HISTORY_OPERATORS, type HistoryOperator } from '@/lib/history/history-entry';
 
 const OPERATOR_NAMES: Record<HistoryOperator, string> = {
@@ -18,26 +20,42 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Unlike a ChipGroup, the six chips have equal widths and stay on one line at a width of 320. */
+/** Not a ChipGroup: at its text size `÷` looks like `+`, and six of its chips wrap at a width of 320. */
 export function OperatorChips({ value, onChange, style }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <View role="radiogroup" accessibilityLabel="Filter by operator" style={[styles.row, style]}>
       {[null, ...HISTORY_OPERATORS].map((operator) => (
-        <Chip
+        <Touchable
           key={operator ?? 'all'}
           role="radio"
-          label={operator ?? 'All'}
           accessibilityLabel={operator ? OPERATOR_NAMES[operator] : 'All'}
-          isSelected={operator === value}
+          aria-checked={operator === value}
           onPress={() => onChange(operator === value ? null : operator)}
-          style={styles.chip}
-        />
+          style={[styles.chip, operator === value && styles.selected]}
+        >
+          <AppText
+            variant={operator ? 'title' : 'control'}
+            color={operator === value ? 'accent' : 'text'}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
+            {operator ?? 'All'}
+          </AppText>
+        </Touchable>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((palette) => ({
   row: { flexDirection: 'row', gap: SPACE.xs },
-  chip: { flex: 1, paddingHorizontal: 0 },
-});
+  chip: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    borderColor: palette.border,
+  },
+  selected: { borderColor: palette.accent, backgroundColor: palette.accentTint },
+}));

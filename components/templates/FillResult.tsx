@@ -87,7 +87,7 @@ export function FillResult({ outcome, decimalPlaces, placeholders, values, onSho
               title={formatNumber(values.get(name) ?? 0, numberFormat)}
               subtitle={name}
               accessibilityHint="Changes this value"
-              accessory={<Icon name="pencil-outline" size={18} color="secondaryText" />}
+              accessory={<Icon name="create-outline" size={18} color="secondaryText" />}
               onPress={() => onShowStep(stepIndex)}
             />
           ))}

@@ -49,7 +49,7 @@ export function FormulaField({ text, onChangeText, formula }: Props): ReactNode 
       <TextField
         ref={inputRef}
         label="Formula"
-        placeholder="{price} × (1 + {rate} ÷ 100)"
+        placeholder="Example: {price} + {rate}%"
         value={text}
         onChangeText={handleChangeText}
         selection={requestedSelection}

@@ -64,7 +64,7 @@ export function TemplateEditorScreen({ template }: { template?: Template }): Rea
       <Card>
         <TextField
           label="Name"
-          placeholder="Sales tax"
+          placeholder="Example: Sales tax"
           value={name}
           onChangeText={setName}
           returnKeyType="done"

@@ -13,7 +13,8 @@ export type FormulaError = { message: string; start: number; end: number };
 export type FormulaToken = { source: string; start: number; end: number };
 
 // A placeholder (closed or not), a number with its separators, a word, `**` or any other character.
-const TYPED_TOKEN = /(\{[^{}]*\}?)|([\d.,](?:[\d.,']| (?=\d{3}(?!\d)))*)|(\p{L}[\p{L}\p{M}\p{N}]*)|\*\*|\S/gu;
+const TYPED_TOKEN =
+  /(\{[^{}]*\}?)|([\d.,](?:[\d.,']| (?=\d{3}(?!\d)))*(?:[eE][-+]?\d+)?)|(\p{L}[\p{L}\p{M}\p{N}]*)|\*\*|\S/gu;
 const PLACEHOLDER_NAME = /^\p{L}[\p{L}\p{M}\p{Nd}]*$/u;
 const FULL_WIDTH_CHARACTER = /[\uFF01-\uFF5E]/g;
 
@@ -50,14 +51,20 @@ function readPlaceholder(text: string): Result<string> {
   return { ok: true, value: `{${name}}` };
 }
 
-function readToken([text, placeholder, number, word]: RegExpExecArray, format: NumberFormat): Result<string> {
+function describeWord(word: string, followingText: string): string {
+  if (/^x\d*$/i.test(word)) return `Use × to multiply, or {${word}} for a placeholder.`;
+  if (followingText.startsWith('(')) return 'Functions aren’t available. For a square root, use ^(1 ÷ 2).';
+  return `To fill in “${word}” later, put it in braces: {${word}}.`;
+}
+
+function readToken(match: RegExpExecArray, format: NumberFormat): Result<string> {
+  const [text, placeholder, number, word] = match;
   if (placeholder) return readPlaceholder(placeholder);
   if (number) {
     const value = parseNumber(number, format);
     return value.ok ? { ok: true, value: new Decimal(value.value).toFixed() } : value;
   }
-  if (/^x\d*$/i.test(text)) return { ok: false, error: `Use × to multiply, or {${text}} for a placeholder.` };
-  if (word) return { ok: false, error: 'Put a placeholder’s name in braces, like {price}.' };
+  if (word) return { ok: false, error: describeWord(word, match.input.slice(match.index + word.length)) };
   if (text === '}') return { ok: false, error: 'This } has no opening {.' };
   const symbol = SYMBOLS.get(text);
   return symbol ? { ok: true, value: symbol } : { ok: false, error: `“${text}” can’t be used in a formula.` };
