@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppShell } from '@/components/app/AppShell';
 import { ScreenStack } from '@/components/app/ScreenStack';
+import { StorageBanner } from '@/components/data/StorageBanner';
 import { TimerAlert } from '@/components/tools/egg-timer/TimerAlert';
 
 // A deep link opens its screen on top of the calculator.
@@ -10,6 +11,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppShell>
       <ScreenStack />
+      <StorageBanner />
       <TimerAlert />
     </AppShell>
   );

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const FILE_TYPES = {
@@ -8,16 +8,52 @@ const FILE_TYPES = {
 
 export type OutgoingFile = { name: string; type: keyof typeof FILE_TYPES; text: string };
 
+export type IncomingFile = { byteCount: number; readText(): Promise<string> };
+
 export type Files = {
   /** Opens the share sheet. `file.name` includes the extension and no path separator. */
   shareFile(file: OutgoingFile): Promise<void>;
+  /** Removes the copy that the latest `shareFile` left in the cache. */
+  removeSharedFile(): Promise<void>;
+  /** Opens the system's file picker. Resolves to null when the user cancels. */
+  pickFile(): Promise<IncomingFile | null>;
+  /** The staged backup is one private file that survives a relaunch. */
+  writeStagedBackup(text: string): Promise<void>;
+  /** Resolves to null when no backup is staged. */
+  readStagedBackup(): Promise<string | null>;
+  removeStagedBackup(): Promise<void>;
 };
+
+const getShareDirectory = (): Directory => new Directory(Paths.cache, 'shared');
+const getStagedFile = (): File => new File(Paths.document, 'staged-backup.json');
+
+function removeIfPresent(item: File | Directory): void {
+  if (item.exists) item.delete();
+}
+
+function writeText(file: File, text: string): void {
+  file.create({ intermediates: true, overwrite: true });
+  file.write(text);
+}
 
 export const deviceFiles: Files = {
   async shareFile({ name, type, text }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(text);
+    // On Android the receiving app may read the file after shareAsync resolves, so it stays until the next call.
+    removeIfPresent(getShareDirectory());
+    const file = new File(getShareDirectory(), name);
+    writeText(file, text);
     await shareAsync(file.uri, FILE_TYPES[type]);
   },
+  removeSharedFile: async () => removeIfPresent(getShareDirectory()),
+  async pickFile() {
+    // Mail and chat apps often label JSON as text or binary data, so a type filter would hide valid backups.
+    const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
+    return file && { byteCount: file.size, readText: () => file.text() };
+  },
+  writeStagedBackup: async (text) => writeText(getStagedFile(), text),
+  async readStagedBackup() {
+    const file = getStagedFile();
+    return file.exists ? file.text() : null;
+  },
+  removeStagedBackup: async () => removeIfPresent(getStagedFile()),
 };

@@ -1,16 +1,19 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { DataOperation } from '@/lib/backup/pending-operation';
 import { decodeRecord, encodeRecord } from '@/lib/storage/record-codec';
 import type { RecordDefinition } from '@/lib/storage/record-definition';
 import type { KeyValueStorage } from '@/services/storage';
 import { createWriteQueue } from './write-queue';
 
-export const CORRUPT_KEY_PREFIX = 'corrupt:';
+const CORRUPT_KEY_PREFIX = 'corrupt:';
 
 export type StorageStatus = {
   isWriteFailing: boolean;
   hasReadFailure: boolean;
   hasCorruptRecord: boolean;
   hasNewerVersion: boolean;
+  /** A committed restore or erase that could not be applied, so the stored data is incomplete. */
+  failedOperation: DataOperation | null;
 };
 
 /** Typed, validated access to storage. Every record in the app is read and written through it. */
@@ -36,6 +39,7 @@ export function createRepository(storage: KeyValueStorage): Repository {
     hasReadFailure: false,
     hasCorruptRecord: false,
     hasNewerVersion: false,
+    failedOperation: null,
   }));
   const queue = createWriteQueue(storage, (isWriteFailing) => {
     if (status.getState().isWriteFailing !== isWriteFailing) status.setState({ isWriteFailing });

@@ -2,6 +2,8 @@ import { createSeededStorage } from '@/dev/fakes/memory-storage';
 import { PREMIUM_ENTITLEMENT } from '@/dev/sample-data/entitlement';
 import { createSampleEntries, createSessionRecords } from '@/dev/sample-data/sessions';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import { createBackup, pickBackup } from '@/stores/data/backup-files';
+import { commitRestore } from '@/stores/data/data-operations';
 import { launchStores } from './launch-stores';
 
 /** Returns what users see of every session, in order. */
@@ -42,4 +44,18 @@ export async function collectWrites(app, action) {
   await action(app);
   await app.repository.flush();
   return app.storage.writes.slice(firstIndex);
+}
+
+/** Resolves to the text of a backup file of `app`. */
+export async function createBackupText(app) {
+  return (await createBackup(app)).file.text;
+}
+
+/** Restores the backup `text` as the Settings screen does, and resolves to the reloaded stores. */
+export async function restoreBackup(app, text) {
+  app.services.files.pickedText = text;
+  const backup = await pickBackup(app.services.files);
+  if (!backup.ok) throw new Error(backup.error);
+  await commitRestore(app.services, backup.value.text);
+  return app.relaunch();
 }
