@@ -29,8 +29,6 @@ export type TipResult = {
   bill: string;
   tip: string;
   total: string;
-  /** The part of `tip` that rounding up adds. */
-  roundingAmount: string;
   /** `tip` as a percent of the bill before tax; null when that is zero. */
   effectivePercent: string | null;
   shares: string[];
@@ -54,8 +52,7 @@ export function calculateTip(inputs: TipInputs): TipResult | null {
     bill: bill.toFixed(currencyDigits),
     tip: tip.toFixed(currencyDigits),
     total: total.toFixed(currencyDigits),
-    roundingAmount: total.minus(unroundedTotal).toFixed(currencyDigits),
-    effectivePercent: billBeforeTax.isZero() ? null : tip.div(billBeforeTax).times(100).toFixed(1),
+    effectivePercent: billBeforeTax.isZero() ? null : tip.times(100).div(billBeforeTax).toFixed(1),
     shares: splitAmount(total, personCount, currencyDigits),
     tipShares: splitAmount(tip, personCount, currencyDigits),
   };

@@ -18,6 +18,8 @@ type OptionalValue = DecimalValue | null | undefined;
 export type Formatters = {
   /** `$1,234.50`. `decimalPlaces` defaults to the currency's digits. */
   formatMoney: (amount: OptionalValue, decimalPlaces?: number) => string;
+  /** Keeps the fraction digits of `price`: `$0.249`. */
+  formatUnitPrice: (price: string | undefined) => string;
   /** For statistic tiles: `$57.50`, `$360,000`, `$1.25M`. */
   formatCompactMoney: (amount: OptionalValue) => string;
   /** For chart axes: `$459K`. */
@@ -43,6 +45,8 @@ export function useFormatters(): Formatters {
   return {
     formatMoney: (amount, decimalPlaces) =>
       formatOptional(amount, (value) => formatMoney(value, moneyFormat, decimalPlaces)),
+    formatUnitPrice: (price) =>
+      formatOptional(price, (value) => formatMoney(value, moneyFormat, price?.split('.')[1]?.length ?? 0)),
     formatCompactMoney: (amount) => formatOptional(amount, (value) => formatCompactMoney(value, moneyFormat)),
     formatAbbreviatedMoney: (amount) =>
       formatOptional(amount, (value) => formatAbbreviatedMoney(value, moneyFormat)),

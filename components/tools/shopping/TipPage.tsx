@@ -72,7 +72,10 @@ export function TipPage(): ReactNode {
       {result && (
         <BreakdownCard title="Breakdown">
           <BreakdownRow label="Bill" value={formatMoney(result.bill)} />
-          <BreakdownRow label="Tip" value={formatMoney(result.tip)} />
+          <BreakdownRow
+            label={result.effectivePercent ? `Tip (${formatPercent(result.effectivePercent)})` : 'Tip'}
+            value={formatMoney(result.tip)}
+          />
           <BreakdownRow label="Total" value={formatMoney(result.total)} isTotal />
           <ShareRows shares={result.shares} />
         </BreakdownCard>
