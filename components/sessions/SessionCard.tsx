@@ -45,7 +45,7 @@ export function SessionCard({ store, isActive, isLocked, onOpen, onRename, onDel
         <FittedNumber text={value} maxFontSize={26} />
       </Touchable>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         variant="plain"
         accessibilityLabel={`Rename ${name}`}
         onPress={onRename}

@@ -2,16 +2,16 @@ import { Portal } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_COLORS } from '@/constants/palette';
-import { GUTTER, RADIUS, SPACE, TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { GUTTER, RADIUS, SPACE } from '@/constants/tokens';
 import { createStyleHook, PaletteContext, usePalette } from '@/context/palette';
-import { useIsAnimationEnabled } from '@/context/settings';
 import { AppText } from './AppText';
 import { useHideScreens } from './OverlayHost';
 import { useAnnouncement } from './use-announcement';
 import { useBackHandler } from './use-back-handler';
+import { useFadeIn } from './use-fade-in';
 
 type Props = {
   title: string;
@@ -48,7 +48,7 @@ export function DialogPanel({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isAnimationEnabled = useIsAnimationEnabled();
+  const fadeIn = useFadeIn();
   useHideScreens();
   useBackHandler(onClose);
   useAnnouncement(title);
@@ -58,8 +58,7 @@ export function DialogPanel({
       aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
-      entering={isAnimationEnabled ? FadeIn.duration(TRANSITION_DURATION_MS) : undefined}
-      style={styles.scrim}
+      style={[styles.scrim, fadeIn]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>

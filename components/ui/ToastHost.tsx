@@ -1,26 +1,26 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { GUTTER, RADIUS, SPACE, TRANSITION_DURATION_MS } from '@/constants/tokens';
+import { GUTTER, RADIUS, SPACE } from '@/constants/tokens';
 import { createStyleHook } from '@/context/palette';
-import { useIsAnimationEnabled } from '@/context/settings';
 import { useStores } from '@/context/stores';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useFadeIn } from './use-fade-in';
 
 const DURATIONS_MS = { info: 2500, error: 5000 };
 
 // Below the header, so that a toast covers neither the keypad, the keyboard nor the Undo button.
-const TOP_OFFSET = 68;
+const TOP_OFFSET = 60;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { toasts } = useStores();
   const toast = useStore(toasts, (state) => state.toast);
   const insets = useSafeAreaInsets();
-  const isAnimationEnabled = useIsAnimationEnabled();
+  const fadeIn = useFadeIn();
 
   useEffect(() => {
     if (!toast) return;
@@ -32,10 +32,7 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const isError = toast.tone === 'error';
   return (
-    <Animated.View
-      entering={isAnimationEnabled ? FadeIn.duration(TRANSITION_DURATION_MS) : undefined}
-      style={[styles.area, { top: insets.top + TOP_OFFSET }]}
-    >
+    <Animated.View style={[styles.area, { top: insets.top + TOP_OFFSET }, fadeIn]}>
       <View role="alert" testID="toast" style={styles.toast}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'danger' : 'accent'} />
         <AppText variant="control" style={styles.message}>

@@ -28,8 +28,18 @@ function getCells(token: DisplayToken, { groupSeparator }: NumberFormat): Cell[]
   return cells;
 }
 
+/** Returns the cells of `expression`, split before each binary operator. */
+function getSegments(expression: string, format: NumberFormat): Cell[][] {
+  const segments: Cell[][] = [[]];
+  for (const token of getDisplayTokens(expression, format)) {
+    if (token.isBinaryOperator) segments.push([]);
+    segments[segments.length - 1].push(...getCells(token, format));
+  }
+  return segments;
+}
+
 /**
- * Wraps `expression` into lines of at most `maxWidth` em, splitting a number only when it fills a line.
+ * Wraps `expression` into lines of at most `maxWidth` em, before an operator wherever an operand fits a line.
  * The app wraps the text itself because it must map a tap to a caret offset. There is always one line.
  */
 export function layoutExpression(
@@ -46,9 +56,9 @@ export function layoutExpression(
     lines.push(line);
   }
 
-  for (const token of getDisplayTokens(expression, format)) {
-    ensureSpace(estimateTextWidth(token.displayText));
-    for (const cell of getCells(token, format)) {
+  for (const cells of getSegments(expression, format)) {
+    ensureSpace(cells.reduce((width, cell) => width + cell.width, 0));
+    for (const cell of cells) {
       ensureSpace(cell.width);
       line.cells.push(cell);
       line.width += cell.width;

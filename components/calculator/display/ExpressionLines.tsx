@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
     color: FIXED_COLORS.onGradientSecondary,
   },
-  caret: { width: CARET_WIDTH, borderRadius: 1, backgroundColor: FIXED_COLORS.onGradient },
+  caret: { width: CARET_WIDTH, marginLeft: 1, borderRadius: 1, backgroundColor: FIXED_COLORS.onGradient },
 });

@@ -6,7 +6,7 @@ import { createStyleHook } from '@/context/palette';
 import { useIsAnimationEnabled } from '@/context/settings';
 import { getKeyOrigin, type KeypadGeometry } from '@/lib/calculator/keypad-geometry';
 import { getKeyAccessibilityProps } from './key-accessibility';
-import { KeyFace } from './KeyFace';
+import { KeyFace, useKeyRadius } from './KeyFace';
 import type { KeyTouch } from './use-keypad-gesture';
 
 const WIGGLE_KEYFRAMES = {
@@ -27,6 +27,7 @@ type Props = {
 export function EditableKey({ keyId, index, geometry, touch, isSelected, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const isAnimationEnabled = useIsAnimationEnabled();
+  const borderRadius = useKeyRadius(geometry.keyHeight);
   const positionStyle = useAnimatedStyle(() => {
     const current = touch.get();
     const offset = current?.keyIndex === index ? current.drag?.offset : undefined;
@@ -41,6 +42,10 @@ export function EditableKey({ keyId, index, geometry, touch, isSelected, onSelec
         { scale: withTiming(offset ? 1.08 : 1, timing) },
       ],
     };
+  });
+  const outlineStyle = useAnimatedStyle(() => {
+    const current = touch.get();
+    return { opacity: current?.keyIndex === index && current.drag ? 1 : 0 };
   });
   return (
     <Animated.View style={[styles.position, positionStyle]}>
@@ -64,6 +69,7 @@ export function EditableKey({ keyId, index, geometry, touch, isSelected, onSelec
           accessibilityHint="Select two keys to swap them"
           style={isSelected && styles.selected}
         />
+        <Animated.View style={[styles.dragOutline, { borderRadius }, outlineStyle]} />
       </Animated.View>
     </Animated.View>
   );
@@ -71,5 +77,13 @@ export function EditableKey({ keyId, index, geometry, touch, isSelected, onSelec
 
 const useStyles = createStyleHook((palette) => ({
   position: { position: 'absolute' },
+  dragOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderColor: palette.accent,
+    boxShadow: '0 8px 18px rgba(0, 0, 0, 0.3)',
+    pointerEvents: 'none',
+  },
   selected: { boxShadow: `0 0 0 2px ${palette.background}, 0 0 0 4px ${palette.accent}` },
 }));

@@ -32,7 +32,11 @@ export function KeyFace({ keyId, width, height, style, ...props }: Props): React
         <Text
           allowFontScaling={false}
           selectable={false}
-          style={[styles[`${role}Label`], { fontSize: fontSize * LABEL_SCALES[role] }]}
+          style={[
+            styles[`${role}Label`],
+            { fontSize: fontSize * LABEL_SCALES[role] },
+            keyId === 'parenthesis' && styles.raised,
+          ]}
         >
           {keyId === 'decimal' ? decimalSeparator : label}
         </Text>
@@ -50,6 +54,8 @@ const useStyles = createStyleHook((palette) => ({
   operator: { backgroundColor: palette.accentTint },
   clear: { backgroundColor: palette.dangerTint },
   equals: { backgroundColor: palette.accent },
+  // Parentheses descend below the baseline, so they look centered only when raised.
+  raised: { marginBottom: 5 },
   digitLabel: { fontFamily: FONT_FAMILY.medium, color: palette.text },
   functionLabel: { fontFamily: FONT_FAMILY.medium, color: palette.text },
   operatorLabel: { fontFamily: FONT_FAMILY.medium, color: palette.accent },

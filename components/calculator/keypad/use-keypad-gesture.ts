@@ -12,7 +12,8 @@ export type KeyTouch = {
   pointerId: number;
   keyIndex: number;
   start: Point;
-  startTime: number;
+  /** False when another finger was on the keypad as this one landed. */
+  isFirstFinger: boolean;
   /** Set while the key is being dragged. `targetIndex` is the key under the finger. */
   drag: { offset: Point; targetIndex: number | null } | null;
 };
@@ -48,12 +49,12 @@ export function useKeypadGesture(options: Options): {
     touch.set(null);
   };
 
-  const startTouch = ({ id, x, y }: TouchData): void => {
+  const startTouch = ({ id, x, y }: TouchData, isFirstFinger: boolean): void => {
     'worklet';
     const keyIndex = getKeyIndexAt(geometry, { x, y });
     if (keyIndex === null || touch.get()?.drag) return;
     finishTouch();
-    touch.set({ pointerId: id, keyIndex, start: { x, y }, startTime: Date.now(), drag: null });
+    touch.set({ pointerId: id, keyIndex, start: { x, y }, isFirstFinger, drag: null });
     scheduleOnRN(onTouchDown);
   };
 
@@ -76,7 +77,7 @@ export function useKeypadGesture(options: Options): {
   const touches = Gesture.Manual()
     .withTestId('keypad-touches')
     .onTouchesDown((event) => {
-      for (const pointer of event.changedTouches) startTouch(pointer);
+      for (const pointer of event.changedTouches) startTouch(pointer, event.numberOfTouches === 1);
     })
     .onTouchesMove((event) => {
       for (const pointer of event.changedTouches) moveTouch(pointer);
@@ -93,8 +94,8 @@ export function useKeypadGesture(options: Options): {
     .minDuration(LONG_PRESS_DURATION_MS)
     .onStart(() => {
       const current = touch.get();
-      // The timer may belong to an earlier finger that is still resting on the keypad.
-      if (!current || Date.now() - current.startTime < LONG_PRESS_DURATION_MS / 2) return;
+      // The duration is measured from the first finger, which may be resting while another one types.
+      if (!current?.isFirstFinger) return;
       touch.set({ ...current, drag: { offset: { x: 0, y: 0 }, targetIndex: null } });
       scheduleOnRN(onLongPress);
     });
