@@ -1,0 +1,98 @@
+import { useDeferredValue, type ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import {
+  compareNearbyRates,
+  type CompoundInterestInput,
+  type CompoundInterestResult,
+} from '@/lib/tools/compound-interest';
+import { MONTHS_PER_YEAR } from '@/lib/tools/finance/amortization';
+import { formatDuration, formatMonth } from '@/lib/tools/finance/periods';
+import { SeriesChartCard } from '../charts/SeriesChartCard';
+import { ShareChartCard } from '../charts/ShareChartCard';
+import { BreakdownCard, BreakdownRow } from '../shared/Breakdown';
+import { useFormatters } from '../shared/use-formatters';
+import { DEPOSIT_FREQUENCY_OPTIONS } from './compound-interest-form';
+import { ScheduleLink } from './ScheduleLink';
+import { useToday } from './use-today';
+
+type Props = { input: CompoundInterestInput; result: CompoundInterestResult };
+
+export function CompoundInterestDetails({ input, result }: Props): ReactNode {
+  const today = useToday();
+  const { formatMoney, formatDecimal } = useFormatters();
+  const deferredInput = useDeferredValue(input);
+  const years = result.yearlyTotals.slice(1);
+  const getMonthOffset = (index: number): number => (index + 1) * MONTHS_PER_YEAR;
+  return (
+    <>
+      <GoalCard input={input} result={result} />
+      {result.growthMultiple !== null && (
+        <>
+          <SeriesChartCard
+            title="Growth"
+            type="bars"
+            series={[
+              { label: 'Paid in', amounts: years.map((year) => year.contributed) },
+              { label: 'Interest', amounts: years.map((year) => year.interest) },
+            ]}
+            footerSeries={{ label: 'Balance', amounts: years.map((year) => year.balance) }}
+            period="year"
+            initialSelection="last"
+            getAxisLabel={(index) => formatMonth(today, getMonthOffset(index), 'year')}
+            getPointLabel={(index) => ({
+              title: `After ${formatDuration(getMonthOffset(index))}`,
+              subtitle: formatMonth(today, getMonthOffset(index)),
+            })}
+          />
+          <ScheduleLink title="Year by year" />
+          <ShareChartCard
+            title="Where it comes from"
+            parts={[
+              { label: 'Paid in', amount: result.totalContributed },
+              { label: 'Interest', amount: result.totalInterest },
+            ]}
+            total={{ label: 'Future value', amount: result.futureValue }}
+            highlightedIndex={1}
+            describeShare={(share) =>
+              `Interest is ${share} of the total. Your money grows ${formatDecimal(result.growthMultiple)} times.`
+            }
+            formatAmount={formatMoney}
+          />
+          <NearbyRatesCard input={deferredInput} />
+        </>
+      )}
+    </>
+  );
+}
+
+function GoalCard({ input, result: { goalDeposit } }: Props): ReactNode {
+  const { formatMoney } = useFormatters();
+  if (goalDeposit === null) return null;
+  const target = `${formatMoney(input.goal)} in ${formatDuration(input.years * MONTHS_PER_YEAR)}`;
+  const period = DEPOSIT_FREQUENCY_OPTIONS.find(({ value }) => value === input.depositsPerYear)?.label;
+  const verb = Number(input.depositGrowthPercent) > 0 ? 'start with' : 'deposit';
+  return (
+    <BreakdownCard title="Your goal">
+      <AppText>
+        {Number(goalDeposit) === 0
+          ? `You reach ${target} without any deposits.`
+          : `To reach ${target}, ${verb} ${formatMoney(goalDeposit)} every ${period?.toLowerCase()}.`}
+      </AppText>
+    </BreakdownCard>
+  );
+}
+
+function NearbyRatesCard({ input }: Pick<Props, 'input'>): ReactNode {
+  const { formatMoney, formatPercent } = useFormatters();
+  return (
+    <BreakdownCard title="At other rates">
+      {compareNearbyRates(input).map(({ annualRatePercent, futureValue }, index) => (
+        <BreakdownRow
+          key={index}
+          label={`At ${formatPercent(annualRatePercent)}`}
+          value={formatMoney(futureValue)}
+        />
+      ))}
+    </BreakdownCard>
+  );
+}
