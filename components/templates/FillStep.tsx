@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { TextField } from '@/components/ui/TextField';
-import { Touchable } from '@/components/ui/Touchable';
+import { NumberInput } from '@/components/ui/NumberInput';
 import { useBackHandler } from '@/components/ui/use-back-handler';
 import { FONT_FAMILY, MAX_FIXED_FONT_SCALE, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { useCalculatorValue } from '@/context/sessions';
-import { formatNumber } from '@/lib/number-format/format-number';
-import { isIncompleteNumber, parseFillValue, toggleSign } from '@/lib/templates/fill';
+import { formatNumber, roundForDisplay } from '@/lib/number-format/format-number';
+import { isIncompleteNumber, parseFillValue } from '@/lib/templates/fill';
 
 type Props = {
   name: string;
@@ -25,19 +23,17 @@ type Props = {
 
 export function FillStep({ name, lastValue, isLastStep, onNext, onBack }: Props): ReactNode {
   const { numberFormat } = useLocale();
-  const calculatorValue = useCalculatorValue();
+  const calculatorValue = roundForDisplay(useCalculatorValue() ?? 0);
   const isFocused = useIsFocused();
-  const lastText = lastValue === undefined ? '' : formatNumber(lastValue, numberFormat);
-  const [text, setText] = useState(lastText);
+  const [inputValue, setInputValue] = useState(lastValue ?? '');
   const [isRejected, setIsRejected] = useState(false);
 
-  const value = parseFillValue(text, numberFormat);
-  const isErrorShown = !value.ok && (isRejected || !isIncompleteNumber(text));
-  const calculatorText = formatNumber(calculatorValue ?? 0, numberFormat);
+  const value = parseFillValue(inputValue);
+  const isErrorShown = !value.ok && (isRejected || !isIncompleteNumber(inputValue));
 
-  function handleChangeText(nextText: string): void {
+  function handleChange(nextInputValue: string): void {
     setIsRejected(false);
-    setText(nextText);
+    setInputValue(nextInputValue);
   }
 
   function handleNext(): void {
@@ -57,33 +53,20 @@ export function FillStep({ name, lastValue, isLastStep, onNext, onBack }: Props)
         <AppText role="heading" aria-level={2} variant="heading">
           Enter {name}
         </AppText>
-        <TextField
+        <NumberInput
           label={name}
           isLabelHidden
-          value={text}
-          onChangeText={handleChangeText}
+          isSigned
+          value={inputValue}
+          onChange={handleChange}
           onSubmitEditing={handleNext}
           error={isErrorShown ? value.error : null}
-          note={lastText === '' ? undefined : `Last used: ${lastText}`}
-          keyboardType="decimal-pad"
+          note={lastValue && `Last used: ${formatNumber(lastValue, numberFormat)}`}
           returnKeyType={isLastStep ? 'done' : 'next'}
           submitBehavior="submit"
           autoFocus
-          selectTextOnFocus
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.input}
-          // The iOS decimal pad has no minus key.
-          trailing={
-            <Touchable
-              accessibilityLabel="Change sign"
-              onPress={() => handleChangeText(toggleSign(text))}
-              style={styles.signButton}
-            >
-              <AppText variant="title" color="accent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-                ±
-              </AppText>
-            </Touchable>
-          }
         />
       </Card>
       <View style={styles.buttons}>
@@ -98,10 +81,13 @@ export function FillStep({ name, lastValue, isLastStep, onNext, onBack }: Props)
         )}
         <Button label={isLastStep ? 'Calculate' : 'Next'} onPress={handleNext} style={styles.nextButton} />
       </View>
-      {calculatorText !== '0' && (
-        <Chip
-          label={`Use ${calculatorText} from the calculator`}
-          onPress={() => handleChangeText(calculatorText)}
+      {calculatorValue !== '0' && (
+        <Button
+          label={`Use ${formatNumber(calculatorValue, numberFormat)} from the calculator`}
+          icon="calculator-outline"
+          variant="plain"
+          isCompact
+          onPress={() => handleChange(calculatorValue)}
         />
       )}
     </>
@@ -110,8 +96,7 @@ export function FillStep({ name, lastValue, isLastStep, onNext, onBack }: Props)
 
 const styles = StyleSheet.create({
   input: { minHeight: 54, fontFamily: FONT_FAMILY.semibold, fontSize: 20 },
-  signButton: { alignItems: 'center', justifyContent: 'center', marginRight: -SPACE.sm },
-  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   backButton: { flexGrow: 1 },
   nextButton: { flexGrow: 3 },
 });

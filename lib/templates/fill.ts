@@ -5,31 +5,29 @@ import { completeExpression } from '@/lib/expression/complete-expression';
 import { evaluateTree, type Bindings } from '@/lib/expression/evaluate';
 import { EXPRESSION_ERROR_MESSAGES } from '@/lib/expression/expression-error';
 import { tokenize, toValueText, type Token } from '@/lib/expression/tokenize';
-import { MINUS_SIGN, type NumberFormat } from '@/lib/number-format/number-format';
+import { isDecimalString } from '@/lib/number-format/number-editing';
 import { parseNumber } from '@/lib/number-format/parse-number';
 import type { Result } from '@/lib/result';
-import type { Formula } from './formula';
+import { STORED_NUMBER_FORMAT, type Formula } from './formula';
 
 // The last carried digits are residue: without them, 0.025 ÷ 3 × 3 is a tie and rounds up.
 const EXACT_DIGIT_COUNT = 30;
 
-/** The digit limit, with those of a formula, keeps a filled expression within `MAX_EXPRESSION_LENGTH`. */
-export function parseFillValue(text: string, format: NumberFormat): Result<string> {
-  const value = parseNumber(text, format);
+/**
+ * `inputValue` is the value of a NumberInput: a decimal string, or typed text that is not a number. The digit
+ * limit, with the limits of a formula, keeps a filled expression within `MAX_EXPRESSION_LENGTH`.
+ */
+export function parseFillValue(inputValue: string): Result<string> {
+  const value = parseNumber(inputValue, STORED_NUMBER_FORMAT);
   if (value.ok && new Decimal(value.value).precision() > VISIBLE_DIGIT_COUNT) {
     return { ok: false, error: `A number can have up to ${VISIBLE_DIGIT_COUNT} digits.` };
   }
   return value;
 }
 
-/** Whether `text` may be on its way to a valid number: empty, a lone sign, or digits amid grouping. */
-export function isIncompleteNumber(text: string): boolean {
-  return /^\s*[-−]?(?:[\d\s.,'’]*[\s.,'’]\d{0,2})?$/.test(text);
-}
-
-export function toggleSign(text: string): string {
-  const unsignedText = text.replace(/^\s*[-−–+]?/, '');
-  return /^\s*[-−–]/.test(text) ? unsignedText : MINUS_SIGN + unsignedText;
+/** Whether more typing may make `inputValue` a number: it is empty, a lone sign or like `1,234,5`. */
+export function isIncompleteNumber(inputValue: string): boolean {
+  return /^[-−]?(?:[\d\s.,'’]*[\s.,'’]\d{0,2})?$/.test(inputValue) && !isDecimalString(inputValue);
 }
 
 /** A negative value gets parentheses, because `−5^2` is −25. */

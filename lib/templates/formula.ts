@@ -8,7 +8,8 @@ import { MAX_FORMULA_LENGTH, MAX_PLACEHOLDER_COUNT } from './template';
 
 // Spaces and group separators make typed text longer than its source.
 const MAX_TEXT_LENGTH = 4 * MAX_FORMULA_LENGTH;
-const STORED_NUMBER_FORMAT = NUMBER_FORMATS['comma-period'];
+
+export const STORED_NUMBER_FORMAT = NUMBER_FORMATS['comma-period'];
 
 export type Formula = {
   /** The evaluator's notation, without spaces. It is what a template stores. */
