@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_FIXED_FONT_SCALE, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import {
@@ -9,6 +9,7 @@ import {
   removeStaleGrouping,
   type NumberInputOptions,
 } from '@/lib/number-format/number-editing';
+import { MINUS_SIGN } from '@/lib/number-format/number-format';
 import { AppText } from './AppText';
 import { TextField, type TextFieldProps } from './TextField';
 import { Touchable } from './Touchable';
@@ -57,6 +58,10 @@ export function NumberInput({
     onChange(nextValue);
   }
 
+  function toggleSign(): void {
+    handleChangeText(/^[-−]/.test(text) ? text.slice(1) : MINUS_SIGN + text);
+  }
+
   return (
     <TextField
       value={text}
@@ -76,17 +81,13 @@ export function NumberInput({
       trailing={
         <>
           {suffix ? <Affix text={suffix} /> : null}
-          {trailing}
-          {isSigned && (
-            <Touchable
-              accessibilityLabel={`Change the sign of ${props.label}`}
-              onPress={() => handleChangeText(/^[-−]/.test(text) ? text.slice(1) : `−${text}`)}
-              style={numberInputStyles.button}
-            >
-              <AppText variant="heading" color="accent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-                ±
-              </AppText>
-            </Touchable>
+          {(trailing || isSigned) && (
+            <View style={styles.buttons}>
+              {trailing}
+              {isSigned && (
+                <SignButton label={props.accessibilityLabel ?? props.label} onPress={toggleSign} />
+              )}
+            </View>
           )}
         </>
       }
@@ -103,7 +104,17 @@ function Affix({ text }: { text: string }): ReactNode {
   );
 }
 
-/** `button` places a trailing button against the edge of the field. */
-export const numberInputStyles = StyleSheet.create({
-  button: { alignItems: 'center', justifyContent: 'center', marginLeft: -SPACE.sm, marginRight: -SPACE.md },
+function SignButton({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  return (
+    <Touchable accessibilityLabel={`Change the sign of ${label}`} onPress={onPress} style={styles.signButton}>
+      <AppText variant="heading" color="accent" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+        ±
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', marginLeft: -SPACE.sm, marginRight: -SPACE.md },
+  signButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -50,11 +50,10 @@ export function usePaging({ index, pageCount, pageWidth, onChange }: Options): P
 
   const gesture = Gesture.Pan()
     .withTestId('tool-paging')
-    .enabled(!isKeyboardVisible)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onTouchesMove((_event, manager) => {
-      if (isPagingLocked.get()) manager.fail();
+      if (isKeyboardVisible || isPagingLocked.get()) manager.fail();
     })
     .onUpdate(({ translationX }) => {
       const dragPosition = targetIndex.get() - translationX / pageWidth;

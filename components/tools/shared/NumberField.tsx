@@ -1,12 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import { NumberInput, numberInputStyles, type NumberInputProps } from '@/components/ui/NumberInput';
+import { NumberInput, type NumberInputProps } from '@/components/ui/NumberInput';
+import { MIN_TARGET_SIZE, SPACE, TYPE_SCALE } from '@/constants/tokens';
+import { useLocale } from '@/context/locale';
 import { useCalculatorValue } from '@/context/sessions';
 import { Decimal } from '@/lib/decimal';
 import { roundForDisplay } from '@/lib/number-format/format-number';
+import { formatInputValue } from '@/lib/number-format/number-editing';
+import { estimateTextWidth } from '@/lib/text-metrics';
 import type { Field } from '@/lib/tools/form/fields';
 import { isInRange } from '@/lib/tools/input-schemas';
-import { useCurrency, useFormatters } from './use-formatters';
+import { useColumnWidth } from './FieldRow';
+import { useCurrency } from './use-formatters';
+
+const INPUT_FONT_SIZE = 17;
 
 export type NumberFieldProps = Omit<NumberInputProps, 'value' | 'onChange' | 'error'> & {
   field: Field;
@@ -15,22 +22,44 @@ export type NumberFieldProps = Omit<NumberInputProps, 'value' | 'onChange' | 'er
 };
 
 /** A number input bound to a form. Its keypad and sign button follow the field's range. */
-export function NumberField({ field, maxDecimalPlaces, ...props }: NumberFieldProps): ReactNode {
+export function NumberField({ field, maxDecimalPlaces, trailing, ...props }: NumberFieldProps): ReactNode {
+  const { numberFormat } = useLocale();
+  const calculatorValue = useCalculatorValue();
   const [focusState, setFocusState] = useState<'untouched' | 'focused' | 'blurred'>('untouched');
   // Text without a digit is the start of a number while the user is typing.
   const isIncomplete = focusState === 'focused' && /^[-−.,]*$/.test(field.value);
+  const isSigned = field.range?.min.startsWith('-');
+  // The button outlasts the focus, so that a screen reader or a keyboard can move to it.
+  const offeredValue =
+    focusState === 'untouched' ? null : getOfferedValue(calculatorValue, field, maxDecimalPlaces);
+
+  const buttonCount = [isSigned, offeredValue, trailing].filter(Boolean).length;
+  const text = formatInputValue(field.value, numberFormat, props);
+  useColumnWidth(estimateFieldWidth(text, [props.prefix, props.suffix], buttonCount));
+
   return (
     <NumberInput
       value={field.value}
       onChange={field.onChange}
       error={isIncomplete ? null : field.error}
       isInteger={field.range?.isInteger}
-      isSigned={field.range?.min.startsWith('-')}
+      isSigned={isSigned}
       onFocus={() => setFocusState('focused')}
       onBlur={() => setFocusState('blurred')}
       trailing={
-        focusState !== 'untouched' && (
-          <CalculatorValueButton field={field} maxDecimalPlaces={maxDecimalPlaces} />
+        offeredValue === null ? (
+          trailing
+        ) : (
+          <>
+            <IconButton
+              icon="calculator-outline"
+              variant="plain"
+              color="accent"
+              accessibilityLabel={`Use the calculator’s value, ${formatInputValue(offeredValue, numberFormat)}`}
+              onPress={() => field.onChange(offeredValue)}
+            />
+            {trailing}
+          </>
         )
       }
       {...props}
@@ -61,23 +90,25 @@ export function PercentField(props: NumberFieldProps): ReactNode {
   return <NumberField suffix="%" isSingleSeparatorDecimal {...props} />;
 }
 
-function CalculatorValueButton({
-  field,
-  maxDecimalPlaces,
-}: Pick<NumberFieldProps, 'field' | 'maxDecimalPlaces'>): ReactNode {
-  const calculatorValue = useCalculatorValue();
-  const { formatDecimal } = useFormatters();
+/** Returns null when the calculator's value is zero, out of the field's range or already in the field. */
+function getOfferedValue(
+  calculatorValue: string | null,
+  field: Field,
+  maxDecimalPlaces?: number,
+): string | null {
   if (calculatorValue === null) return null;
   const value = new Decimal(roundForDisplay(calculatorValue, maxDecimalPlaces)).toString();
-  if (value === '0' || value === field.value || (field.range && !isInRange(value, field.range))) return null;
-  return (
-    <IconButton
-      icon="calculator-outline"
-      variant="plain"
-      color="accent"
-      accessibilityLabel={`Use the calculator’s value, ${formatDecimal(value)}`}
-      onPress={() => field.onChange(value)}
-      style={numberInputStyles.button}
-    />
+  const isUsable = value !== '0' && value !== field.value && (!field.range || isInRange(value, field.range));
+  return isUsable ? value : null;
+}
+
+function estimateFieldWidth(text: string, affixes: (string | undefined)[], buttonCount: number): number {
+  const affixWidths = affixes.map((affix) =>
+    affix ? estimateTextWidth(affix) * TYPE_SCALE.control.fontSize + SPACE.sm : 0,
+  );
+  const trailingWidth = Math.max(SPACE.md, buttonCount * MIN_TARGET_SIZE);
+  return affixWidths.reduce(
+    (sum, width) => sum + width,
+    SPACE.md + estimateTextWidth(text) * INPUT_FONT_SIZE + trailingWidth,
   );
 }

@@ -41,7 +41,7 @@ export function SliderField({
     >
       <PagingLock>
         <Slider
-          // The slider measures its position when it mounts, which may be while its page is off screen.
+          // The library's web slider caches its position on mounting, when its page may be off screen.
           key={String(isPageActive)}
           accessibilityLabel={label}
           aria-valuemin={min}

@@ -3,7 +3,6 @@ import * as v from 'valibot';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { numberInputStyles } from '@/components/ui/NumberInput';
 import { calculateDiscount, discountSchema, type DiscountResult } from '@/lib/tools/discount';
 import { defineToolForm } from '@/lib/tools/form/form-definition';
 import { BreakdownCard, BreakdownRow } from '../shared/Breakdown';
@@ -81,7 +80,6 @@ export function DiscountPage(): ReactNode {
                 color="secondaryText"
                 accessibilityLabel={`Remove discount ${index + 2}`}
                 onPress={() => discounts.removeItem(index + 1)}
-                style={numberInputStyles.button}
               />
             }
           />

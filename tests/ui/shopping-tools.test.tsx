@@ -1,0 +1,81 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
+import { createToolRecords } from '@/dev/sample-data/tools';
+import { renderApp } from '../support/render-app';
+
+const getResult = () => screen.getByTestId('result-value');
+const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
+
+test('the tip page spells out unequal shares', async () => {
+  await renderApp({
+    url: '/tools?tool=tip',
+    records: createToolRecords('tip', { bill: '100', tipPercent: '0', personCount: '2' }),
+  });
+  pressControl('button', 'Increase People');
+  expect(screen.getByLabelText('1 person pays: $33.34')).toBeVisible();
+  expect(screen.getByLabelText('2 people each pay: $33.33')).toBeVisible();
+});
+
+describe('the discount page', () => {
+  const url = '/tools?tool=discount';
+
+  test('stacks a second discount', async () => {
+    await renderApp({ url });
+    pressControl('button', 'Add another discount');
+    typeText('Discount 2', '10');
+    expect(getResult()).toHaveTextContent('$54.00');
+  });
+
+  test('removes the chosen discount', async () => {
+    await renderApp({ url, records: createToolRecords('discount', { discountPercents: ['0', '10', '50'] }) });
+    pressControl('button', 'Remove discount 2');
+    expect(getResult()).toHaveTextContent('$40.00');
+  });
+
+  test('counts free items once the offer is switched on', async () => {
+    await renderApp({ url });
+    pressControl('switch', 'Buy some, get some free');
+    expect(screen.getByLabelText('Each item: $40.00')).toBeVisible();
+  });
+});
+
+describe('the fuel page', () => {
+  const url = '/tools?tool=fuel';
+
+  test('starts with metric units in Germany and reads 1.799 as a price below 2', async () => {
+    await renderApp({ url, services: { locale: { getLocale: () => GERMAN_LOCALE } } });
+    typeText('Fuel price', '1.799');
+    expect(getResult()).toHaveTextContent('35,08 €');
+  });
+
+  test('recalculates for another economy unit', async () => {
+    await renderApp({ url });
+    pressControl('button', /^Fuel economy unit/);
+    pressControl('radio', 'Miles per UK gallon');
+    expect(getResult()).toHaveTextContent('$45.04');
+  });
+});
+
+describe('the unit price page', () => {
+  const url = '/tools?tool=unit-price';
+
+  test('keeps its result while an added product is incomplete', async () => {
+    await renderApp({ url });
+    pressControl('button', 'Add a product');
+    expect(screen.getByText('Product 2 is the better buy.')).toBeVisible();
+  });
+
+  test('names the cheapest product', async () => {
+    await renderApp({ url });
+    typeText('Product 1 name', 'Store brand');
+    typeText('Product 1 price', '1.20');
+    expect(screen.getByText('Store brand is the better buy.')).toBeVisible();
+  });
+
+  test('changes every unit with the measure', async () => {
+    await renderApp({ url });
+    pressControl('radio', 'Count');
+    expect(screen.getByText('$0.291 per item')).toBeVisible();
+  });
+});
