@@ -14,13 +14,13 @@ export function ResetRow(): ReactNode {
     <>
       <ListRow
         icon="options-outline"
-        title="Reset inputs and settings"
-        subtitle="Keeps history, memory and templates"
+        title="Reset settings"
+        subtitle="Also clears typed inputs"
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
         <OperationDialog
-          title="Reset inputs and settings?"
+          title="Reset settings and inputs?"
           message="This clears the display, tool inputs and timer, and resets your keypad and settings. Sessions, history, memory and templates stay."
           confirmLabel="Reset"
           busyLabel="Resetting…"

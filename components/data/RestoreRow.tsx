@@ -26,7 +26,7 @@ export function RestoreRow(): ReactNode {
       <ListRow
         icon="download-outline"
         title="Restore a backup"
-        subtitle="Replace your data from a file"
+        subtitle="Replaces your data"
         aria-busy={isBusy}
         accessory={isBusy ? <RowSpinner /> : undefined}
         onPress={openBackup}

@@ -2,16 +2,15 @@ import { getRestoredRecords } from '@/lib/backup/backup';
 import { parseBackup } from '@/lib/backup/parse-backup';
 import { PENDING_OPERATION_RECORD, type DataOperation } from '@/lib/backup/pending-operation';
 import { ENTITLEMENT_RECORD } from '@/lib/premium/entitlement';
-import { encodeRecord } from '@/lib/storage/record-codec';
+import { decodeRecord, encodeRecord } from '@/lib/storage/record-codec';
+import { TIMER_RECORD } from '@/lib/timer/timer';
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage';
 
 // These functions bypass the repository, because they must also replace records that it could not read.
 
-export const TIMER_KEY = 'timer';
-
 const KEYS_KEPT_BY_ERASE = [PENDING_OPERATION_RECORD.key, ENTITLEMENT_RECORD.key];
-const KEYS_KEPT_BY_RESTORE = [...KEYS_KEPT_BY_ERASE, TIMER_KEY];
+const KEYS_KEPT_BY_RESTORE = [...KEYS_KEPT_BY_ERASE, TIMER_RECORD.key];
 
 /** `abandoned`: the staged backup was absent or invalid, so there was nothing to apply. */
 export type OperationOutcome = 'completed' | 'abandoned' | 'failed';
@@ -57,8 +56,17 @@ async function applyRestore({ storage, files }: Services): Promise<OperationOutc
   return 'completed';
 }
 
+/** It would keep the app asking for an update. The store supplies the entitlement again. */
+async function removeNewerEntitlement(storage: KeyValueStorage): Promise<void> {
+  const text = await storage.get(ENTITLEMENT_RECORD.key).catch(() => null);
+  if (text && decodeRecord(text, ENTITLEMENT_RECORD).status === 'newer-version') {
+    await storage.remove(ENTITLEMENT_RECORD.key);
+  }
+}
+
 async function applyErase({ storage, files, notifications }: Services): Promise<OperationOutcome> {
   await removeRecords(storage, KEYS_KEPT_BY_ERASE);
+  await removeNewerEntitlement(storage);
   // Neither failure may keep the app from starting.
   await Promise.allSettled([files.removeSharedFile(), notifications.cancelTimerAlert()]);
   return 'completed';

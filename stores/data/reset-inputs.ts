@@ -1,9 +1,9 @@
 import { TOOL_RECORDS } from '@/lib/backup/backup';
 import { INITIAL_CALCULATOR_STATE } from '@/lib/calculator/calculator-state';
 import { SETTINGS_RECORD } from '@/lib/settings/settings';
+import { TIMER_RECORD } from '@/lib/timer/timer';
 import type { Services } from '@/services/services';
 import type { AppStores } from '../app-stores';
-import { TIMER_KEY } from './data-operations';
 
 /**
  * Resets the stored state that can cause a render error and is quick to enter again: settings, tool inputs,
@@ -13,8 +13,7 @@ export async function resetInputs({ repository, sessionList }: AppStores, servic
   await sessionList.loadAll();
   for (const session of sessionList.getState().sessions)
     session.update({ calculator: INITIAL_CALCULATOR_STATE });
-  for (const { key } of [SETTINGS_RECORD, ...TOOL_RECORDS]) repository.remove(key);
-  repository.remove(TIMER_KEY);
+  for (const { key } of [SETTINGS_RECORD, TIMER_RECORD, ...TOOL_RECORDS]) repository.remove(key);
   await Promise.allSettled([services.notifications.cancelTimerAlert()]);
   if (!(await repository.flush())) throw new Error('The reset is queued, but a storage write failed');
 }

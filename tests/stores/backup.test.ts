@@ -176,6 +176,13 @@ describe('an erase', () => {
     expect((await eraseData(app)).services.files.sharedFiles).toEqual([]);
   });
 
+  test('makes the app usable when every record has a newer format version', async () => {
+    const { storage } = await launchWithSessions();
+    for (const key of storage.values.keys()) storage.values.set(key, '{"version":2}');
+    const app = await eraseData(await launchStores(storage));
+    expect(app.repository.status.getState().hasNewerVersion).toBe(false);
+  });
+
   test('works when storage is full', async () => {
     const app = await launchWithSessions();
     await app.storage.set('filler', 'x'.repeat(100 * 1024 * 1024 - app.storage.getTotalByteCount()));

@@ -68,7 +68,7 @@ test('a backup can be saved while the error persists', async () => {
 
 test('the reset ends an error that the stored expression causes, and keeps the session', async () => {
   await renderFaultyApp((session) => session.calculator.expression === '13');
-  await pressAndSettle(/^Reset inputs and settings/);
+  await pressAndSettle(/^Reset settings/);
   await pressAndSettle('Reset');
   expect(screen.getByText('Garden')).toBeOnTheScreen();
 });
