@@ -21,7 +21,7 @@ import type { Unit } from './unit';
 export type UnitCategory = {
   name: string;
   units: Unit[];
-  /** The source and target unit that a metric user starts with. An imperial user starts with the reverse. */
+  /** The source and target unit until the user chooses others. */
   defaultUnitIds: [string, string];
 };
 
@@ -67,6 +67,20 @@ export type UnitCategoryId = keyof typeof UNIT_CATEGORIES;
 
 export const UNIT_CATEGORY_IDS = Object.keys(UNIT_CATEGORIES) as UnitCategoryId[];
 
-export function findUnit(categoryId: UnitCategoryId, unitId: string): Unit | undefined {
-  return UNIT_CATEGORIES[categoryId].units.find((unit) => unit.id === unitId);
+const ENTRIES_BY_UNIT_ID = Object.fromEntries(
+  UNIT_CATEGORY_IDS.flatMap((categoryId) =>
+    UNIT_CATEGORIES[categoryId].units.map((unit) => [unit.id, { unit, categoryId }]),
+  ),
+);
+
+export const UNIT_IDS = Object.keys(ENTRIES_BY_UNIT_ID);
+
+/** `unitId` must be one of UNIT_IDS. */
+export function getUnit(unitId: string): Unit {
+  return ENTRIES_BY_UNIT_ID[unitId].unit;
+}
+
+/** `unitId` must be one of UNIT_IDS. */
+export function getCategoryId(unitId: string): UnitCategoryId {
+  return ENTRIES_BY_UNIT_ID[unitId].categoryId;
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { Decimal } from '@/lib/decimal';
 import { convertQuantity } from '@/lib/tools/units/unit';
-import { findUnit, UNIT_CATEGORIES } from '@/lib/tools/units/unit-categories';
+import { getUnit, UNIT_CATEGORIES } from '@/lib/tools/units/unit-categories';
 import references from '../../fixtures/unit-references.json';
 
 const CATEGORIES = Object.entries(UNIT_CATEGORIES);
@@ -36,29 +36,29 @@ describe('unit table', () => {
   it.each(UNITS)('matches GNU units for $unit.id', ({ categoryId, unit }) => {
     const { targetUnitId, values } = references.categories[categoryId];
     expect(values).toHaveProperty([unit.id]);
-    const actual = convertQuantity(references.sampleValue, unit, findUnit(categoryId, targetUnitId));
+    const actual = convertQuantity(references.sampleValue, unit, getUnit(targetUnitId));
     expect(getRelativeError(actual, values[unit.id])).toBeLessThan(MAX_REFERENCE_ERROR);
   });
 });
 
 describe('convertQuantity', () => {
   it.each([
-    ['speed', '1', 'mile-per-hour', '1.609344', 'kilometer-per-hour'],
-    ['volume', '1', 'us-cup', '16', 'us-tablespoon'],
-    ['volume', '1', 'us-tablespoon', '3', 'us-teaspoon'],
-    ['volume', '231', 'cubic-inch', '1', 'us-gallon'],
-    ['temperature', '32', 'fahrenheit', '0', 'celsius'],
-    ['temperature', '-40', 'celsius', '-40', 'fahrenheit'],
-    ['temperature', '37', 'celsius', '98.6', 'fahrenheit'],
-    ['temperature', '-459.67', 'fahrenheit', '0', 'kelvin'],
-    ['area', '1', 'square-meter', '1000000', 'square-millimeter'],
-    ['area', '640', 'acre', '1', 'square-mile'],
-    ['length', '1', 'inch', '72', 'point'],
-    ['data', '1', 'gibibyte', '1073741824', 'byte'],
-    ['fuel-economy', '5', 'liter-per-100-kilometers', '20', 'kilometer-per-liter'],
-    ['fuel-economy', '25', 'mile-per-us-gallon', '4', 'us-gallon-per-100-miles'],
-  ])('%s: %s %s is exactly %s %s', (categoryId, value, fromId, expected, toId) => {
-    const result = convertQuantity(value, findUnit(categoryId, fromId), findUnit(categoryId, toId));
+    ['1', 'mile-per-hour', '1.609344', 'kilometer-per-hour'],
+    ['1', 'us-cup', '16', 'us-tablespoon'],
+    ['1', 'us-tablespoon', '3', 'us-teaspoon'],
+    ['231', 'cubic-inch', '1', 'us-gallon'],
+    ['32', 'fahrenheit', '0', 'celsius'],
+    ['-40', 'celsius', '-40', 'fahrenheit'],
+    ['37', 'celsius', '98.6', 'fahrenheit'],
+    ['-459.67', 'fahrenheit', '0', 'kelvin'],
+    ['1', 'square-meter', '1000000', 'square-millimeter'],
+    ['640', 'acre', '1', 'square-mile'],
+    ['1', 'inch', '72', 'point'],
+    ['1', 'gibibyte', '1073741824', 'byte'],
+    ['5', 'liter-per-100-kilometers', '20', 'kilometer-per-liter'],
+    ['25', 'mile-per-us-gallon', '4', 'us-gallon-per-100-miles'],
+  ])('%s %s is exactly %s %s', (value, fromId, expected, toId) => {
+    const result = convertQuantity(value, getUnit(fromId), getUnit(toId));
     expect(result.toFixed()).toBe(expected);
   });
 
