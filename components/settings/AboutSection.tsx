@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import appConfig from '@/app.json';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 
 const PRIVACY_STATEMENT =
-  'There is no account, no ads and no tracking. What you enter leaves this device only when you copy or share it. ' +
+  'No account, no ads, no tracking. What you enter leaves this device only when you copy or share it. ' +
   'The only outside contact is with your app store, for Premium.';
 
 export function AboutSection(): ReactNode {
@@ -19,6 +20,7 @@ export function AboutSection(): ReactNode {
           icon="shield-checkmark-outline"
           title="Your data stays with you"
           subtitle={PRIVACY_STATEMENT}
+          style={styles.longRow}
         />
         <ListRow
           icon="document-text-outline"
@@ -29,3 +31,5 @@ export function AboutSection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ longRow: { alignItems: 'flex-start' } });

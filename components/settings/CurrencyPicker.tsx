@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { PickerOption } from '@/components/tools/shared/OptionPickerDialog';
 import { Icon } from '@/components/ui/Icon';
@@ -13,10 +13,10 @@ import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { useSetting, useUpdateSettings } from '@/context/settings';
 import { getCurrencyName, searchCurrencies } from '@/lib/settings/currency-search';
-import { listStyles } from './list-styles';
+import { ListCard } from './ListCard';
 
-function createOption({ code, name, symbol }: Currency): PickerOption<string | null> {
-  return { value: code, label: name, description: symbol === code ? code : `${code} · ${symbol}` };
+function createOption({ code, name }: Currency): PickerOption<string | null> {
+  return { value: code, label: name, description: code };
 }
 
 export function CurrencyPicker(): ReactNode {
@@ -45,7 +45,7 @@ export function CurrencyPicker(): ReactNode {
       <View style={[contentStyles.column, styles.search]}>
         <SearchField label="Search currencies" value={query} onChangeText={setQuery} />
       </View>
-      <FlatList
+      <ListCard
         role="radiogroup"
         accessibilityLabel="Currency"
         data={options}
@@ -69,10 +69,8 @@ export function CurrencyPicker(): ReactNode {
             hint="Try its name, like “euro,” or its three-letter code."
           />
         }
-        initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={listStyles.rows}
       />
     </KeyboardAvoidingView>
   );

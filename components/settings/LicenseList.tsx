@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import licenses from '@/constants/licenses.json';
-import { listStyles } from './list-styles';
+import { ListCard } from './ListCard';
 
 type LicensedWork = (typeof licenses.works)[number];
 
@@ -15,14 +14,12 @@ export function LicenseList(): ReactNode {
   const closeDialog = (): void => setOpenWork(null);
   return (
     <>
-      <FlatList
+      <ListCard
         data={licenses.works}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
           <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenWork(item)} />
         )}
-        initialNumToRender={14}
-        contentContainerStyle={listStyles.rows}
       />
       {openWork && (
         <Dialog

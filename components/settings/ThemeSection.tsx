@@ -45,7 +45,7 @@ export function ThemeSection(): ReactNode {
         <SwitchRow
           icon="contrast-outline"
           title="Match device"
-          subtitle={`${DEFAULT_THEMES.dark.name} in dark mode, otherwise ${DEFAULT_THEMES.light.name}`}
+          subtitle={`Uses ${DEFAULT_THEMES.light.name} or ${DEFAULT_THEMES.dark.name}`}
           value={isFollowingSystem}
           onChange={(isOn) => updateSettings({ themeId: isOn ? SYSTEM_THEME_ID : activeTheme.id })}
         />

@@ -8,8 +8,8 @@ export const MAX_PASSWORD_LENGTH = 64;
 export const CHARACTER_SET_IDS = ['uppercase', 'lowercase', 'digits', 'symbols'] as const;
 export type CharacterSetId = (typeof CHARACTER_SET_IDS)[number];
 
-/** The symbols that a user can select. Quotes, the backslash, the pipe and the space are left out: many forms reject them. */
-export const SYMBOLS = [...'!@#$%^&*-_=+?.,:;~()[]{}<>/'];
+/** Quotes, angle brackets, the backslash, the pipe and the space are left out: many forms reject them. */
+export const SYMBOLS = [...'!@#$%^&*-_=+?.,:;~()[]{}/'];
 
 const CHARACTERS_BY_SET_ID: Record<CharacterSetId, string[]> = {
   uppercase: [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'],

@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Vibration } from 'react-native';
+import { useRecord, useStores } from '@/context/stores';
 import { createFakeNotifications } from '@/dev/fakes/fake-notifications';
 import { advanceTime, renderApp } from '../support/render-app';
+
+// Screens, tool pages and the calculator's parts all call one of these hooks, so the calls count their renders.
+jest.mock('@/context/stores', () => {
+  const actual = jest.requireActual('@/context/stores');
+  return { ...actual, useStores: jest.fn(actual.useStores), useRecord: jest.fn(actual.useRecord) };
+});
 
 const TIMER_URL = '/tools?tool=egg-timer';
 const JAMMY_MS = 420_000;
@@ -80,6 +87,16 @@ describe('the countdown', () => {
     const writeCount = storage.writes.length;
     await advanceTime(5000);
     expect(storage.writes).toHaveLength(writeCount);
+  });
+
+  test('re-renders neither the page nor the calculator behind it', async () => {
+    await startTimer();
+    await advanceTime(1000);
+    const countHookCalls = () => useStores.mock.calls.length + useRecord.mock.calls.length;
+    const initialCount = countHookCalls();
+    await advanceTime(5000);
+    expect(initialCount).toBeGreaterThan(0);
+    expect(countHookCalls()).toBe(initialCount);
   });
 
   test('stands still while paused', async () => {

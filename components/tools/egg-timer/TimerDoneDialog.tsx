@@ -46,7 +46,7 @@ export function TimerDoneDialog({ timer }: { timer: RunningTimer }): ReactNode {
       <View style={styles.summary}>
         <Egg height={112} firmness={getYolkFirmness(timer.doneness)} />
         <AppText variant="caption" color="secondaryText">
-          Finished: {formatDay(timer.endsAt, shownAt)}, {formatTime(timer.endsAt, languageTag)}
+          {formatDay(timer.endsAt, shownAt)} at {formatTime(timer.endsAt, languageTag)}
         </AppText>
       </View>
     </Dialog>

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 import { AppText } from '@/components/ui/AppText';
 import { FittedNumber } from '@/components/ui/FittedNumber';
-import { MAX_FIXED_FONT_SCALE } from '@/constants/tokens';
+import { MAX_FIXED_FONT_SCALE, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/palette';
 import { useRemainingSeconds } from '@/context/timer';
@@ -13,14 +13,29 @@ import { NO_VALUE } from '../shared/use-formatters';
 import { usePageLayout } from '../shared/use-page-layout';
 import { Egg, getYolkFirmness } from './Egg';
 
-const MAX_RING_SIZE = 340;
+const MAX_RING_SIZE = 400;
 
-type RingProps = { seconds: number | null; caption: string; progress: number; firmness: number };
+// The ring's largest share of the window. An idle ring is smaller, to leave room for the choices.
+const WINDOW_FRACTIONS = {
+  sideBySide: { width: 0.4, height: 0.68 },
+  idle: { width: 0.82, height: 0.32 },
+  counting: { width: 0.82, height: 0.44 },
+};
 
-function Ring({ seconds, caption, progress, firmness }: RingProps): ReactNode {
+type RingProps = {
+  seconds: number | null;
+  caption: string;
+  progress: number;
+  firmness: number;
+  isIdle?: boolean;
+};
+
+function Ring({ seconds, caption, progress, firmness, isIdle }: RingProps): ReactNode {
   const palette = usePalette();
-  const { height } = useWindowDimensions();
-  const size = Math.round(Math.min(MAX_RING_SIZE, height * (usePageLayout().isSideBySide ? 0.68 : 0.33)));
+  const { width, height } = useWindowDimensions();
+  const portraitLayout = isIdle ? 'idle' : 'counting';
+  const fractions = WINDOW_FRACTIONS[usePageLayout().isSideBySide ? 'sideBySide' : portraitLayout];
+  const size = Math.round(Math.min(MAX_RING_SIZE, width * fractions.width, height * fractions.height));
   return (
     <View
       accessible
@@ -61,6 +76,7 @@ export function IdleRing({ plan }: { plan: TimerPlan | null }): ReactNode {
     <Ring
       seconds={plan && plan.durationMs / 1000}
       caption={plan ? 'Not started' : 'Enter a time'}
+      isIdle
       progress={0}
       firmness={getYolkFirmness(plan?.doneness ?? null)}
     />
@@ -83,6 +99,6 @@ export function CountdownRing({ timer }: { timer: Timer }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: 'center', marginVertical: 4 },
+  ring: { alignSelf: 'center', marginVertical: SPACE.sm },
   center: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -68,12 +68,11 @@ export function PasswordPage(): ReactNode {
                 field={fields.characterSetIds}
                 options={CHARACTER_SET_OPTIONS}
                 lastOptionMessage="Keep at least one kind of character."
-                isStretched
               />
             </FieldFrame>
             <SwitchField
               label="Avoid look-alikes"
-              note="No 0, O, o, 1, I or l"
+              note="Like zero and the letter O"
               field={fields.excludesLookAlikes}
             />
             {values.characterSetIds.includes('symbols') && (

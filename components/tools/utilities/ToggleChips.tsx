@@ -11,18 +11,10 @@ type Props<Value> = {
   options: readonly ChoiceOption<Value>[];
   /** Shown when the user tries to turn off the last selected option. */
   lastOptionMessage: string;
-  /** Makes the chips fill the row. */
-  isStretched?: boolean;
 };
 
 /** A multiple choice of which at least one option stays selected. */
-export function ToggleChips<Value>({
-  label,
-  field,
-  options,
-  lastOptionMessage,
-  isStretched,
-}: Props<Value>): ReactNode {
+export function ToggleChips<Value>({ label, field, options, lastOptionMessage }: Props<Value>): ReactNode {
   const { toasts } = useStores();
 
   function toggleOption(value: Value): void {
@@ -42,7 +34,7 @@ export function ToggleChips<Value>({
           accessibilityLabel={option.accessibilityLabel ?? option.label}
           isSelected={field.value.includes(option.value)}
           onPress={() => toggleOption(option.value)}
-          style={isStretched && styles.stretched}
+          style={styles.chip}
         />
       ))}
     </View>
@@ -51,5 +43,6 @@ export function ToggleChips<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  stretched: { flexGrow: 1 },
+  // At most five chips share a row.
+  chip: { flexGrow: 1, flexBasis: '17%', paddingHorizontal: 0 },
 });
