@@ -21,6 +21,7 @@ import { formatNumber } from '@/lib/number-format/format-number';
 import { getFittedFontSize } from '@/lib/text-metrics';
 
 const RESULT_FONT_SIZES = { comfortable: 22, compact: 17 };
+const MAX_SHORT_EXPRESSION_LENGTH = 40;
 
 // The part of the window's width that is not available to the result.
 const RESULT_MARGIN = 2 * GUTTER + SPACE.lg + MIN_TARGET_SIZE;
@@ -50,7 +51,11 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
   const content = (
     <>
       <View style={[styles.line, styles.expressionLine]}>
-        <AppText variant={isCompact ? 'caption' : 'body'} color="secondaryText" style={styles.wrappingText}>
+        <AppText
+          variant={isCompact || expression.length > MAX_SHORT_EXPRESSION_LENGTH ? 'caption' : 'body'}
+          color="secondaryText"
+          style={styles.wrappingText}
+        >
           <HighlightedText text={expression} ranges={findNumericMatches(expression, query, numberFormat)} />
         </AppText>
         <View style={styles.time}>

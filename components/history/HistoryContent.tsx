@@ -58,6 +58,7 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
         <View style={styles.filters}>
           <SearchField
             label="Search history"
+            disableFullscreenUI
             value={searchText}
             onChangeText={setSearchText}
             onFocus={() => indexHistory(history, decimalPlaces)}

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -29,6 +29,16 @@ type Props = RowProps & {
   emptyState: ReactElement;
 };
 
+/** The time of mounting or of the last return to the app, so that "Today" is right the next morning. */
+function useForegroundTime(): number {
+  const [timestamp, setTimestamp] = useState(Date.now);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => setTimestamp(Date.now()));
+    return () => subscription.remove();
+  }, []);
+  return timestamp;
+}
+
 export function HistoryList({
   entries,
   query,
@@ -38,7 +48,7 @@ export function HistoryList({
   onOpenMenu,
 }: Props): ReactNode {
   const listRef = useRef<BottomSheetFlatListMethods>(null);
-  const [now] = useState(Date.now);
+  const now = useForegroundTime();
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

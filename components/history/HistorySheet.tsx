@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,8 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
   const isAnimationEnabled = useIsAnimationEnabled();
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
+  // The sheet starts to slide in before its content is rendered.
+  const isContentShown = useDeferredValue(true, false);
 
   function closeSheet(): void {
     Keyboard.dismiss();
@@ -62,7 +64,6 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
         // Removes the padding that the sheet reserves below the window for over-drag.
         overDragResistanceFactor={0}
         enablePanDownToClose
-        enableBlurKeyboardOnGesture
         animationConfigs={ANIMATION_CONFIG}
         overrideReduceMotion={isAnimationEnabled ? ReduceMotion.Never : ReduceMotion.Always}
         accessible={false}
@@ -77,7 +78,7 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
       >
         <View style={styles.panel}>
           <View testID="history-handle" style={styles.handle} />
-          <HistoryContent onClose={closeSheet} />
+          {isContentShown && <HistoryContent onClose={closeSheet} />}
         </View>
       </BottomSheet>
     </View>

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
+import { HighlightedText } from '@/components/ui/HighlightedText';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TextField } from '@/components/ui/TextField';
 import { useAnnouncement } from '@/components/ui/use-announcement';
@@ -63,6 +64,7 @@ export function FormulaField({ text, onChangeText, formula }: Props): ReactNode 
         autoCapitalize="none"
         autoCorrect={false}
         spellCheck={false}
+        disableFullscreenUI
         smartInsertDelete={false}
         style={styles.input}
       />
@@ -110,11 +112,11 @@ function FormulaErrorNote({ text, error }: { text: string; error: FormulaError }
       {end > start && (
         <AppText>
           {excerptStart > 0 && '…'}
-          {text.slice(excerptStart, start)}
-          <AppText testID="formula-error-range" variant="strong" style={styles.errorRange}>
-            {text.slice(start, end)}
-          </AppText>
-          {text.slice(end, excerptEnd)}
+          <HighlightedText
+            text={text.slice(excerptStart, excerptEnd)}
+            ranges={[{ start: start - excerptStart, end: end - excerptStart }]}
+            markStyle={styles.errorRange}
+          />
           {excerptEnd < text.length && '…'}
         </AppText>
       )}

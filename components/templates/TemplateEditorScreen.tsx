@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
 import { navigateBack } from '@/components/ui/ScreenHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/context/locale';
@@ -10,6 +9,7 @@ import { useStores } from '@/context/stores';
 import { compileFormula, formatStoredFormula } from '@/lib/templates/formula';
 import type { Template } from '@/lib/templates/template';
 import { getNameError } from '@/lib/templates/template-list';
+import { FormScreen } from './FormScreen';
 import { FormulaField } from './FormulaField';
 import { RoundingCard } from './RoundingCard';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
@@ -57,7 +57,7 @@ export function TemplateEditorScreen({ template }: { template?: Template }): Rea
   }
 
   return (
-    <Screen
+    <FormScreen
       title={template ? 'Edit template' : 'New template'}
       action={<IconButton icon="checkmark" color="accent" accessibilityLabel="Save" onPress={saveTemplate} />}
     >
@@ -79,6 +79,6 @@ export function TemplateEditorScreen({ template }: { template?: Template }): Rea
       <RoundingCard decimalPlaces={decimalPlaces} onChange={setDecimalPlaces} />
       <Button label="Save template" onPress={saveTemplate} />
       <UnsavedChangesGuard isEnabled={hasChanges && status !== 'saved'} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { FIXED_COLORS } from '@/constants/palette';
 import type { TextRange } from '@/lib/text-match';
 
@@ -7,14 +7,16 @@ type Props = {
   text: string;
   /** Sorted and disjoint. */
   ranges: TextRange[];
+  /** Replaces the yellow marker. */
+  markStyle?: StyleProp<TextStyle>;
 };
 
 /** The content of an AppText, with `ranges` marked. The marks inherit the enclosing text's font and scale. */
-export function HighlightedText({ text, ranges }: Props): ReactNode {
+export function HighlightedText({ text, ranges, markStyle = styles.highlight }: Props): ReactNode {
   return [
     ...ranges.flatMap(({ start, end }, index) => [
       text.slice(ranges[index - 1]?.end ?? 0, start),
-      <Text key={start} testID="highlight" style={styles.highlight}>
+      <Text key={start} testID="highlight" style={markStyle}>
         {text.slice(start, end)}
       </Text>,
     ]),

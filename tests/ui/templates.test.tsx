@@ -133,7 +133,7 @@ describe('editor', () => {
     await renderTemplates(EDIT_URL);
     typeText('Formula', '{price} * rate');
     expect(screen.getByText('To fill in “rate” later, put it in braces: {rate}.')).toBeOnTheScreen();
-    expect(screen.getByTestId('formula-error-range')).toHaveTextContent('rate');
+    expect(screen.getByTestId('highlight')).toHaveTextContent('rate');
   });
 
   test('an empty template is not saved', async () => {
