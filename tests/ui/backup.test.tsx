@@ -7,11 +7,6 @@ import { pressAndSettle } from '../support/data-actions';
 import { advanceTime, renderApp } from '../support/render-app';
 import { createBackupText, launchWithSessions } from '../support/stored-content';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
 const RECORDS = createSessionRecords([{ name: 'Garden', entries: createSampleEntries(5) }]);
 
 /** Opens Settings, where the file picker yields `pickedText`: by default a backup with the session "Kitchen". */

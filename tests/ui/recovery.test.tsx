@@ -8,10 +8,6 @@ import { pressAndSettle } from '../support/data-actions';
 import { renderApp } from '../support/render-app';
 
 jest.mock('expo-splash-screen');
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
 jest.mock('@/components/calculator/memory/MemoryBar');
 
 const RECORDS = createSessionRecords([

@@ -6,11 +6,6 @@ import { FORMAT_VERSION } from '@/lib/storage/record-codec';
 import { pressAndSettle } from '../support/data-actions';
 import { advanceTime, renderApp } from '../support/render-app';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
 const createStorage = () => createSeededStorage(createSessionRecords([{ name: 'Garden' }]));
 
 async function pressSeven() {
