@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
   createScene('mortgage', 'mortgage'),
   {
     ...createScene('mortgage-costs', 'mortgage', FULL_MORTGAGE),
-    prepare: expandSection('Taxes, insurance, extra payments'),
+    prepare: expandSection('Taxes, fees and extras'),
   },
   createScene('auto-loan', 'auto-loan', { tradeInValue: '8000', salesTaxPercent: '7.25', fees: '500' }),
   createScene('credit-card', 'credit-card-payoff'),

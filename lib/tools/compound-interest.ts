@@ -33,6 +33,16 @@ export type CompoundInterestInput = v.InferInput<typeof compoundInterestSchema>;
 /** Totals since the start, at the end of one year. `contributed` includes the principal. */
 export type SavingsYear = { balance: string; contributed: string; interest: string };
 
+/** Each value reaches `goal` in `years` on its own, and is rounded up. */
+export type GoalOptions = {
+  /** The first year's deposit, with the given principal. */
+  deposit: string;
+  /** The principal, with the given deposit. */
+  principal: string;
+  /** The annual yield without deposits, or null unless the principal is above zero and below the goal. */
+  annualYieldPercent: string | null;
+};
+
 export type CompoundInterestResult = {
   futureValue: string;
   totalContributed: string;
@@ -41,11 +51,18 @@ export type CompoundInterestResult = {
   annualYieldPercent: string;
   /** `futureValue` divided by `totalContributed`, or null when nothing is contributed. */
   growthMultiple: string | null;
-  /** The smallest first-year deposit that reaches `goal` in `years`, or null without a goal. */
-  goalDeposit: string | null;
+  /** Null without a `goal`. */
+  goalOptions: GoalOptions | null;
   /** Index 0 is the start. */
   yearlyTotals: SavingsYear[];
 };
+
+function getRequiredYieldPercent(principal: Decimal, goal: Decimal, years: number): string | null {
+  if (principal.isZero() || principal.gte(goal)) return null;
+  const annualFactor = goal.div(principal).pow(new Decimal(1).div(years));
+  // The root is inexact in its last digits, which must not round an exact 10% up to 10.01%.
+  return annualFactor.toSignificantDigits(20).minus(1).times(100).toFixed(2, Decimal.ROUND_UP);
+}
 
 export function calculateCompoundInterest(input: CompoundInterestInput): CompoundInterestResult | null {
   const { success, output } = v.safeParse(compoundInterestSchema, input);
@@ -62,7 +79,7 @@ export function calculateCompoundInterest(input: CompoundInterestInput): Compoun
   );
   const depositGrowthFactor = new Decimal(output.depositGrowthPercent).div(100).plus(1);
 
-  // The deposit terms are for a deposit of 1, so that `goalDeposit` is one division.
+  // The deposit terms are for a deposit of 1, so that the deposit for a goal is one division.
   let principalValue = principal;
   let unitDeposit = new Decimal(1);
   let unitDepositValue = new Decimal(0);
@@ -86,7 +103,17 @@ export function calculateCompoundInterest(input: CompoundInterestInput): Compoun
   }
 
   const { balance, contributed, interest } = yearlyTotals[output.years];
-  const shortfall = goal === undefined ? null : Decimal.max(0, new Decimal(goal).minus(principalValue));
+  const getGoalOptions = (target: Decimal): GoalOptions => {
+    // The lowest balance that rounds to the target.
+    const minBalance = target.minus(`5e-${currencyDigits + 1}`);
+    const divideShortfall = (value: Decimal, unitValue: Decimal): string =>
+      Decimal.max(0, minBalance.minus(value)).div(unitValue).toFixed(currencyDigits, Decimal.ROUND_UP);
+    return {
+      deposit: divideShortfall(principalValue, unitDepositValue),
+      principal: divideShortfall(deposit.times(unitDepositValue), annualFactor.pow(output.years)),
+      annualYieldPercent: getRequiredYieldPercent(principal, target, output.years),
+    };
+  };
   return {
     futureValue: balance,
     totalContributed: contributed,
@@ -95,7 +122,7 @@ export function calculateCompoundInterest(input: CompoundInterestInput): Compoun
     growthMultiple: new Decimal(contributed).isZero()
       ? null
       : new Decimal(balance).div(contributed).toFixed(2),
-    goalDeposit: shortfall && shortfall.div(unitDepositValue).toFixed(currencyDigits, Decimal.ROUND_UP),
+    goalOptions: goal === undefined ? null : getGoalOptions(new Decimal(goal)),
     yearlyTotals,
   };
 }
@@ -106,7 +133,7 @@ export function compareNearbyRates(
 ): { annualRatePercent: string; futureValue: string }[] {
   return NEARBY_RATE_OFFSETS.flatMap((offset) => {
     const annualRatePercent = new Decimal(input.annualRatePercent).plus(offset).toString();
-    const result = calculateCompoundInterest({ ...input, annualRatePercent });
+    const result = calculateCompoundInterest({ ...input, annualRatePercent, goal: undefined });
     return result ? [{ annualRatePercent, futureValue: result.futureValue }] : [];
   });
 }

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { Circle, Line, Path, Rect } from 'react-native-svg';
+import { Circle, Line, Path } from 'react-native-svg';
 import { usePalette } from '@/context/palette';
 import {
   createAreaPath,
@@ -16,7 +16,8 @@ import { useSeriesColors } from './use-series-colors';
 const BAND_GAP = 1.5;
 const AREA_OPACITY = 0.24;
 const MARKER_RADIUS = 4.5;
-const BAR_OUTLINE_MARGIN = 2;
+// A triangle that points down at the origin.
+const POINTER_PATH = 'M0 -2L-5 -8H5Z';
 
 type Props = { plot: Plot; bands: Band[] };
 
@@ -54,19 +55,7 @@ export function SelectionMark({ plot, bands, index }: Props & { index: number })
   const x = getX(plot, index);
   const top = getY(plot, bands[bands.length - 1].upper[index]);
   if (plot.type === 'bars') {
-    const width = getBarWidth(plot) + 2 * BAR_OUTLINE_MARGIN;
-    return (
-      <Rect
-        x={x - width / 2}
-        y={top - BAR_OUTLINE_MARGIN}
-        width={width}
-        height={plot.height - top + 2 * BAR_OUTLINE_MARGIN}
-        rx={BAR_OUTLINE_MARGIN}
-        fill="none"
-        stroke={palette.text}
-        strokeWidth={1.5}
-      />
-    );
+    return <Path d={POINTER_PATH} transform={`translate(${x} ${top})`} fill={palette.text} />;
   }
   return (
     <>

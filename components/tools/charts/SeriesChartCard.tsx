@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,13 +23,8 @@ type Props = {
   getPointLabel: (index: number) => { title: string; subtitle: string };
 };
 
-/** A chart over time, and the amounts at one point of it. It renders after the input that changed it. */
-export function SeriesChartCard(props: Props): ReactNode {
-  const deferredProps = useDeferredValue(props);
-  return <SeriesChartContent {...deferredProps} />;
-}
-
-function SeriesChartContent({
+/** A chart over time, and the amounts at one point of it. */
+export function SeriesChartCard({
   title,
   type,
   series,

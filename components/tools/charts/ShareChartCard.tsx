@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SPACE } from '@/constants/tokens';
@@ -25,13 +25,8 @@ type Props = {
   children?: ReactNode;
 };
 
-/** A total and its parts, as a ring and as rows. It renders after the input that changed it. */
-export function ShareChartCard(props: Props): ReactNode {
-  const deferredProps = useDeferredValue(props);
-  return <ShareChartContent {...deferredProps} />;
-}
-
-function ShareChartContent({
+/** A total and its parts, as a ring and as rows. */
+export function ShareChartCard({
   title,
   parts,
   total,

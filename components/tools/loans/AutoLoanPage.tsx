@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { calculateAutoLoan, type AutoLoanResult } from '@/lib/tools/auto-loan';
+import { DeferredContent } from '../charts/DeferredContent';
 import { ShareChartCard } from '../charts/ShareChartCard';
 import { CollapsibleSection } from '../shared/CollapsibleSection';
 import { FieldRow } from '../shared/FieldRow';
@@ -12,12 +13,12 @@ import { ToolPage } from '../shared/ToolPage';
 import { useFormatters } from '../shared/use-formatters';
 import { useToolForm } from '../shared/use-tool-form';
 import { AUTO_LOAN_FORM } from './auto-loan-form';
-import { LoanFactRows } from './LoanFactRows';
+import { LoanFactsCard } from './LoanFactsCard';
 import { LoanYearsChart } from './LoanYearsChart';
 import { ScheduleLink } from './ScheduleLink';
 import { usePayoffStatistic } from './use-payoff-statistic';
 
-const TERM_PRESETS = ['36', '48', '60', '72'];
+const TERM_PRESETS = ['48', '60', '72'];
 
 export function AutoLoanPage(): ReactNode {
   const { inputs, fields } = useToolForm(AUTO_LOAN_FORM);
@@ -73,7 +74,7 @@ export function AutoLoanPage(): ReactNode {
           />
         </CollapsibleSection>
       </Card>
-      {result && <AutoLoanDetails result={result} />}
+      <DeferredContent>{result && <AutoLoanDetails result={result} />}</DeferredContent>
     </ToolPage>
   );
 }
@@ -95,11 +96,10 @@ function AutoLoanDetails({ result }: { result: AutoLoanResult }): ReactNode {
         ]}
         total={{ label: 'Total cost', amount: result.totalCost }}
         highlightedIndex={0}
-        describeShare={(share) => `The price is ${share} of what the car costs you in the end.`}
+        describeShare={(share) => `The price is ${share} of the total cost.`}
         formatAmount={formatMoney}
-      >
-        {hasLoan && <LoanFactRows loan={result} />}
-      </ShareChartCard>
+      />
+      {hasLoan && <LoanFactsCard loan={result} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import {
   compareNearbyRates,
@@ -20,7 +20,6 @@ type Props = { input: CompoundInterestInput; result: CompoundInterestResult };
 export function CompoundInterestDetails({ input, result }: Props): ReactNode {
   const today = useToday();
   const { formatMoney, formatDecimal } = useFormatters();
-  const deferredInput = useDeferredValue(input);
   const years = result.yearlyTotals.slice(1);
   const getMonthOffset = (index: number): number => (index + 1) * MONTHS_PER_YEAR;
   return (
@@ -54,30 +53,36 @@ export function CompoundInterestDetails({ input, result }: Props): ReactNode {
             total={{ label: 'Future value', amount: result.futureValue }}
             highlightedIndex={1}
             describeShare={(share) =>
-              `Interest is ${share} of the total. Your money grows ${formatDecimal(result.growthMultiple)} times.`
+              `Interest is ${share} of the total. Your money grows ${formatDecimal(result.growthMultiple)}×.`
             }
             formatAmount={formatMoney}
           />
-          <NearbyRatesCard input={deferredInput} />
+          <NearbyRatesCard input={input} />
         </>
       )}
     </>
   );
 }
 
-function GoalCard({ input, result: { goalDeposit } }: Props): ReactNode {
-  const { formatMoney } = useFormatters();
-  if (goalDeposit === null) return null;
+function GoalCard({ input, result }: Props): ReactNode {
+  const { formatMoney, formatPercent } = useFormatters();
+  const { goalOptions } = result;
+  if (!goalOptions) return null;
   const target = `${formatMoney(input.goal)} in ${formatDuration(input.years * MONTHS_PER_YEAR)}`;
   const period = DEPOSIT_FREQUENCY_OPTIONS.find(({ value }) => value === input.depositsPerYear)?.label;
-  const verb = Number(input.depositGrowthPercent) > 0 ? 'start with' : 'deposit';
+  const isReached = Number(result.futureValue) >= Number(input.goal);
   return (
     <BreakdownCard title="Your goal">
       <AppText>
-        {Number(goalDeposit) === 0
-          ? `You reach ${target} without any deposits.`
-          : `To reach ${target}, ${verb} ${formatMoney(goalDeposit)} every ${period?.toLowerCase()}.`}
+        {isReached
+          ? `You reach ${target}. Any one of these is enough:`
+          : `To reach ${target}, change one of these:`}
       </AppText>
+      <BreakdownRow label={`Every ${period?.toLowerCase()}`} value={formatMoney(goalOptions.deposit)} />
+      <BreakdownRow label="Start with" value={formatMoney(goalOptions.principal)} />
+      {goalOptions.annualYieldPercent !== null && (
+        <BreakdownRow label="APY without deposits" value={formatPercent(goalOptions.annualYieldPercent)} />
+      )}
     </BreakdownCard>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { calculateCompoundInterest } from '@/lib/tools/compound-interest';
+import { DeferredContent } from '../charts/DeferredContent';
 import { CollapsibleSection } from '../shared/CollapsibleSection';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';
@@ -73,7 +74,9 @@ export function CompoundInterestPage(): ReactNode {
           <SegmentedField label="Deposit at" field={fields.depositTiming} options={TIMING_OPTIONS} />
         </CollapsibleSection>
       </Card>
-      {inputs && result && <CompoundInterestDetails input={inputs} result={result} />}
+      <DeferredContent>
+        {inputs && result && <CompoundInterestDetails input={inputs} result={result} />}
+      </DeferredContent>
     </ToolPage>
   );
 }

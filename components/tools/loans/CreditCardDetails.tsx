@@ -11,6 +11,7 @@ import { formatDuration, formatMonth } from '@/lib/tools/finance/periods';
 import { SeriesChartCard } from '../charts/SeriesChartCard';
 import { BreakdownCard } from '../shared/Breakdown';
 import { useFormatters } from '../shared/use-formatters';
+import { LoanFactsCard } from './LoanFactsCard';
 import { RepaymentCard } from './RepaymentCard';
 import { ScheduleLink } from './ScheduleLink';
 import { useToday } from './use-today';
@@ -41,6 +42,7 @@ export function CreditCardDetails({ result, onSelectPayment }: Props): ReactNode
       {payoff.paymentCount > SUGGESTED_PAYMENT_COUNT && suggestion}
       <ScheduleLink title="Payment schedule" />
       <RepaymentCard loan={payoff} principal={{ label: 'Balance', amount: result.balance }} />
+      <LoanFactsCard loan={payoff} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   type CreditCardPayoffResult,
 } from '@/lib/tools/credit-card-payoff';
 import { formatDuration } from '@/lib/tools/finance/periods';
+import { DeferredContent } from '../charts/DeferredContent';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';
 import { PresetChips } from '../shared/PresetChips';
@@ -24,7 +25,7 @@ const MODE_OPTIONS = [
   { value: 'target', label: 'Set a deadline' },
 ] as const;
 
-const TARGET_PRESETS = ['6', '12', '24', '36'];
+const TARGET_PRESETS = ['12', '24', '36'];
 
 export function CreditCardPage(): ReactNode {
   const { inputs, fields, values, setValues } = useToolForm(CREDIT_CARD_FORM);
@@ -52,12 +53,14 @@ export function CreditCardPage(): ReactNode {
           <MoneyField label="Monthly payment" field={fields.monthlyPayment} />
         )}
       </Card>
-      {result && (
-        <CreditCardDetails
-          result={result}
-          onSelectPayment={(monthlyPayment) => setValues({ mode: 'payment', monthlyPayment })}
-        />
-      )}
+      <DeferredContent>
+        {result && (
+          <CreditCardDetails
+            result={result}
+            onSelectPayment={(monthlyPayment) => setValues({ mode: 'payment', monthlyPayment })}
+          />
+        )}
+      </DeferredContent>
     </ToolPage>
   );
 }

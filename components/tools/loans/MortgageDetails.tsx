@@ -5,6 +5,7 @@ import type { MortgageResult } from '@/lib/tools/mortgage';
 import { ShareChartCard } from '../charts/ShareChartCard';
 import { BreakdownCard, BreakdownRow } from '../shared/Breakdown';
 import { useFormatters } from '../shared/use-formatters';
+import { LoanFactsCard } from './LoanFactsCard';
 import { LoanYearsChart } from './LoanYearsChart';
 import { Note } from './Note';
 import { RepaymentCard } from './RepaymentCard';
@@ -46,6 +47,7 @@ export function MortgageDetails({ result }: Props): ReactNode {
           <LoanYearsChart loan={result} />
           <ScheduleLink title="Payment schedule" />
           <RepaymentCard loan={result} principal={{ label: 'Loan', amount: result.loanAmount }} />
+          <LoanFactsCard loan={result} />
         </>
       )}
     </>

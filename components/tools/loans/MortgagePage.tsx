@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import type { Field } from '@/lib/tools/form/fields';
 import { calculateMortgage, convertDownPayment, type DownPaymentUnit } from '@/lib/tools/mortgage';
+import { DeferredContent } from '../charts/DeferredContent';
 import { CollapsibleSection } from '../shared/CollapsibleSection';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';
@@ -14,7 +15,7 @@ import { MORTGAGE_FORM } from './mortgage-form';
 import { MortgageDetails } from './MortgageDetails';
 import { usePayoffStatistic } from './use-payoff-statistic';
 
-const TERM_PRESETS = ['10', '15', '20', '30'];
+const TERM_PRESETS = ['15', '20', '30'];
 
 export function MortgagePage(): ReactNode {
   const { inputs, fields, values, setValues } = useToolForm(MORTGAGE_FORM);
@@ -68,7 +69,7 @@ export function MortgagePage(): ReactNode {
           formatPreset={(years) => `${years} yr`}
         />
         <CollapsibleSection
-          title="Taxes, insurance, extra payments"
+          title="Taxes, fees and extras"
           fields={[
             fields.annualPropertyTax,
             fields.annualInsurance,
@@ -77,10 +78,8 @@ export function MortgagePage(): ReactNode {
             fields.extraMonthlyPayment,
           ]}
         >
-          <FieldRow>
-            <MoneyField label="Property tax" field={fields.annualPropertyTax} suffix="/yr" placeholder="0" />
-            <MoneyField label="Insurance" field={fields.annualInsurance} suffix="/yr" placeholder="0" />
-          </FieldRow>
+          <MoneyField label="Property tax" field={fields.annualPropertyTax} suffix="/yr" placeholder="0" />
+          <MoneyField label="Insurance" field={fields.annualInsurance} suffix="/yr" placeholder="0" />
           <FieldRow>
             <MoneyField label="HOA fees" field={fields.monthlyHoa} suffix="/mo" placeholder="0" />
             <PercentField label="PMI rate" field={fields.pmiAnnualPercent} suffix="%/yr" placeholder="0" />
@@ -88,7 +87,7 @@ export function MortgagePage(): ReactNode {
           <MoneyField label="Extra payment" field={fields.extraMonthlyPayment} suffix="/mo" placeholder="0" />
         </CollapsibleSection>
       </Card>
-      {result && <MortgageDetails result={result} />}
+      <DeferredContent>{result && <MortgageDetails result={result} />}</DeferredContent>
     </ToolPage>
   );
 }

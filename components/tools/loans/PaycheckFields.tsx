@@ -94,12 +94,7 @@ function UsTaxFields({ fields }: Props): ReactNode {
           note="One flat rate"
         />
         <FieldRow>
-          <PercentField
-            label="401(k)"
-            field={fields.traditional401kPercent}
-            suffix="% of pay"
-            placeholder="0"
-          />
+          <PercentField label="401(k)" field={fields.traditional401kPercent} placeholder="0" />
           <NumberField label="Age" field={fields.age} placeholder="Under 50" />
         </FieldRow>
         <DollarField

@@ -4,11 +4,12 @@ import { LATEST_TAX_YEAR } from '@/constants/us-payroll';
 import { useLocale } from '@/context/locale';
 import { formatCompactMoney, formatMoney, getCurrency } from '@/lib/number-format/format-money';
 import { calculatePaycheck } from '@/lib/tools/paycheck';
+import { DeferredContent } from '../charts/DeferredContent';
 import { ResultCard } from '../shared/ResultCard';
 import { ToolPage } from '../shared/ToolPage';
 import { NO_VALUE, useCurrency, useFormatters } from '../shared/use-formatters';
 import { useToolForm } from '../shared/use-tool-form';
-import { PAYCHECK_FORM } from './paycheck-form';
+import { PAY_FREQUENCY_OPTIONS, PAYCHECK_FORM } from './paycheck-form';
 import { PaycheckDetails } from './PaycheckDetails';
 import { PayFields, TaxFields } from './PaycheckFields';
 
@@ -20,14 +21,16 @@ export function PaycheckPage(): ReactNode {
   const isUs = values.taxMode === 'us';
   // The US tables are in dollars, whatever the currency setting is.
   const moneyFormat = { currency: isUs ? getCurrency('en-US', 'USD') : userCurrency, numberFormat };
+  const frequency = PAY_FREQUENCY_OPTIONS.find(({ value }) => value === values.periodsPerYear);
   const result = inputs && calculatePaycheck(inputs);
   return (
     <ToolPage
       result={
         <ResultCard
-          label={isUs ? `Take-home, ${LATEST_TAX_YEAR}` : 'Take-home pay'}
+          label="Take-home pay"
           value={result ? formatMoney(result.perPeriod.net, moneyFormat) : NO_VALUE}
           decimalValue={result?.perPeriod.net}
+          message={`${frequency?.label} · ${isUs ? `${LATEST_TAX_YEAR} estimate` : 'Estimate'}`}
           statistics={[
             {
               label: 'Gross',
@@ -48,13 +51,15 @@ export function PaycheckPage(): ReactNode {
       <Card>
         <TaxFields fields={fields} isDeferralLimited={result?.isDeferralLimited ?? false} />
       </Card>
-      {result && (
-        <PaycheckDetails
-          result={result}
-          isUs={isUs}
-          formatAmount={(amount) => formatMoney(amount, moneyFormat)}
-        />
-      )}
+      <DeferredContent>
+        {result && (
+          <PaycheckDetails
+            result={result}
+            isUs={isUs}
+            formatAmount={(amount) => formatMoney(amount, moneyFormat)}
+          />
+        )}
+      </DeferredContent>
     </ToolPage>
   );
 }

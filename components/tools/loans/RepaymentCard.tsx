@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type { LoanSummary } from '@/lib/tools/finance/amortization';
 import { ShareChartCard, type ChartPart } from '../charts/ShareChartCard';
 import { useFormatters } from '../shared/use-formatters';
-import { LoanFactRows } from './LoanFactRows';
 
 /** How the payments of `loan` divide into `principal` and interest. */
 export function RepaymentCard({ loan, principal }: { loan: LoanSummary; principal: ChartPart }): ReactNode {
@@ -15,8 +14,6 @@ export function RepaymentCard({ loan, principal }: { loan: LoanSummary; principa
       highlightedIndex={1}
       describeShare={(share) => `Interest is ${share} of everything you repay.`}
       formatAmount={formatMoney}
-    >
-      <LoanFactRows loan={loan} />
-    </ShareChartCard>
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { LATEST_TAX_YEAR } from '@/constants/us-payroll';
+import { DeferredContent } from '../charts/DeferredContent';
 import { CollapsibleSection } from '../shared/CollapsibleSection';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';
@@ -39,7 +40,7 @@ export function RetirementPage(): ReactNode {
           <MoneyField label="Saved so far" field={fields.currentBalance} placeholder="0" />
         </FieldRow>
         <FieldRow>
-          <PercentField label="You put in" field={fields.contributionPercent} suffix="% of pay" />
+          <PercentField label="Contribution" field={fields.contributionPercent} />
           <PercentField label="Return" field={fields.annualReturnPercent} suffix="%/yr" />
         </FieldRow>
         {result?.firstLimitedAge ? (
@@ -56,13 +57,9 @@ export function RetirementPage(): ReactNode {
         >
           <FieldRow>
             <PercentField label="Employer match" field={fields.matchPercent} placeholder="0" />
-            <PercentField
-              label="On the first"
-              field={fields.matchLimitPercent}
-              suffix="% of pay"
-              placeholder="100"
-            />
+            <PercentField label="Match limit" field={fields.matchLimitPercent} placeholder="None" />
           </FieldRow>
+          <Note>The match is a share of what you put in. Its limit is a share of your salary.</Note>
           <FieldRow>
             <PercentField label="Raises" field={fields.salaryGrowthPercent} suffix="%/yr" placeholder="0" />
             <PercentField label="Inflation" field={fields.inflationPercent} suffix="%/yr" placeholder="0" />
@@ -76,7 +73,7 @@ export function RetirementPage(): ReactNode {
           )}
         </CollapsibleSection>
       </Card>
-      {result && <RetirementDetails result={result} />}
+      <DeferredContent>{result && <RetirementDetails result={result} />}</DeferredContent>
     </ToolPage>
   );
 }

@@ -3,10 +3,10 @@ import { defineToolForm } from '@/lib/tools/form/form-definition';
 import { paycheckSchema, type PaycheckInput } from '@/lib/tools/paycheck';
 
 export const PAY_FREQUENCY_OPTIONS = [
-  { value: 52, label: 'Every week', shortLabel: 'Weekly' },
+  { value: 52, label: 'Every week' },
   { value: 26, label: 'Every 2 weeks' },
   { value: 24, label: 'Twice a month' },
-  { value: 12, label: 'Every month', shortLabel: 'Monthly' },
+  { value: 12, label: 'Every month' },
 ] as const;
 
 const SALARY_FIELDS = ['annualSalary'] as const;

@@ -1,7 +1,7 @@
 import { useLocale } from '@/context/locale';
+import type { Fields } from '@/lib/tools/form/fields';
 import { defineToolForm } from '@/lib/tools/form/form-definition';
 import { calculateRetirement, retirementSchema, type RetirementResult } from '@/lib/tools/retirement';
-import type { Fields } from '@/lib/tools/form/fields';
 import { useToolForm } from '../shared/use-tool-form';
 
 const RETIREMENT_FORM = defineToolForm({

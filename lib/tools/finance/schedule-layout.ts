@@ -2,6 +2,8 @@ import { estimateTextWidth } from '@/lib/text-metrics';
 import type { ScheduleTable } from './schedule-table';
 
 const MIN_FONT_SIZE = 11.5;
+// Below this size, the optional column is left out.
+const PREFERRED_FONT_SIZE = 12.5;
 const MAX_FONT_SIZE = 14;
 // In em. The widest date, such as `Mar 2028`.
 const DATE_WIDTH = 4.8;
@@ -36,10 +38,10 @@ export function getScheduleLayout(
 ): ScheduleLayout | null {
   const allColumns = table.columns.map((_, index) => measureColumn(table, index, formatAmount));
   const requiredColumns = allColumns.filter(({ index }) => index !== table.optionalColumnIndex);
-  for (const columns of [allColumns, requiredColumns]) {
+  const fitColumns = (columns: ColumnLayout[], minFontSize: number): ScheduleLayout | null => {
     const tableWidth = columns.reduce((sum, column) => sum + column.width, DATE_WIDTH);
     const fontSize = Math.min(MAX_FONT_SIZE * fontScale, width / tableWidth);
-    if (fontSize >= MIN_FONT_SIZE * fontScale) return { fontSize, dateWidth: DATE_WIDTH, columns };
-  }
-  return null;
+    return fontSize >= minFontSize * fontScale ? { fontSize, dateWidth: DATE_WIDTH, columns } : null;
+  };
+  return fitColumns(allColumns, PREFERRED_FONT_SIZE) ?? fitColumns(requiredColumns, MIN_FONT_SIZE);
 }

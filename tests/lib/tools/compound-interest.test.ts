@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { Decimal } from '@/lib/decimal';
-import { calculateCompoundInterest } from '@/lib/tools/compound-interest';
+import { calculateCompoundInterest, compareNearbyRates } from '@/lib/tools/compound-interest';
 import {
   amountArbitrary,
   createDecimalArbitrary,
@@ -129,19 +129,33 @@ test('there is no growth multiple when nothing is contributed', () => {
   expect(calculateCompoundInterest({ ...INPUT, principal: '0' }).growthMultiple).toBeNull();
 });
 
-test('the goal deposit is the smallest that reaches the goal', () => {
-  const input = { ...INPUT, depositGrowthPercent: '3', goal: '100000' };
-  const { goalDeposit } = calculateCompoundInterest(input);
-  const reachesGoal = (deposit) =>
-    Number(calculateCompoundInterest({ ...input, deposit }).futureValue) >= 100000;
-  expect([new Decimal(goalDeposit).minus('0.01').toFixed(), goalDeposit].map(reachesGoal)).toEqual([
-    false,
-    true,
-  ]);
+test.each(['deposit', 'principal'])('the %s for a goal is the smallest that reaches it', (name) => {
+  const input = { ...INPUT, deposit: '200', depositGrowthPercent: '3', goal: '100000' };
+  const amount = calculateCompoundInterest(input).goalOptions[name];
+  const reachesGoal = (value) =>
+    Number(calculateCompoundInterest({ ...input, [name]: value }).futureValue) >= 100000;
+  expect([new Decimal(amount).minus('0.01').toFixed(), amount].map(reachesGoal)).toEqual([false, true]);
 });
 
-test('the goal deposit is zero when the principal alone reaches the goal', () => {
-  expect(calculateCompoundInterest({ ...INPUT, goal: '15000' }).goalDeposit).toBe('0.00');
+test('the deposit for a goal is zero when the principal alone reaches it', () => {
+  expect(calculateCompoundInterest({ ...INPUT, goal: '15000' }).goalOptions.deposit).toBe('0.00');
+});
+
+test.each([
+  [{ years: 10, goal: '20000' }, '7.18'],
+  [{ years: 3, goal: '13310' }, '10.00'],
+  [{ goal: '10000' }, null],
+  [{ principal: '0', goal: '10000' }, null],
+])('the yield that reaches the goal of %j is %s', (overrides, expected) => {
+  expect(calculateCompoundInterest({ ...INPUT, ...overrides }).goalOptions.annualYieldPercent).toBe(expected);
+});
+
+test('nearby rates leave out those below zero', () => {
+  expect(compareNearbyRates({ ...INPUT, annualRatePercent: '1', compoundsPerYear: 1, years: 1 })).toEqual([
+    { annualRatePercent: '0', futureValue: '10000.00' },
+    { annualRatePercent: '2', futureValue: '10200.00' },
+    { annualRatePercent: '3', futureValue: '10300.00' },
+  ]);
 });
 
 test('contributions and interest add up to the balance in every year', () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { calculateMortgage, mortgageSchema } from '@/lib/tools/mortgage';
+import { calculateMortgage, convertDownPayment, mortgageSchema } from '@/lib/tools/mortgage';
 import {
   amountArbitrary,
   createDecimalArbitrary,
@@ -206,4 +206,15 @@ test('a down payment above the price is reported at the down payment', () => {
   expect(getFieldMessages(mortgageSchema, { ...INPUT, downPayment: '400000.01' })).toEqual({
     downPayment: 'Can’t be more than the home price.',
   });
+});
+
+test.each([
+  [{ downPaymentPercent: '3.5' }, 'amount', '14000'],
+  [{ downPayment: '80000' }, 'percent', '20'],
+  [{ downPayment: '79999' }, 'percent', '19.99'],
+  [{ downPayment: '400001' }, 'percent', ''],
+  [{ downPaymentPercent: 'abc' }, 'amount', ''],
+  [{ homePrice: '0', downPayment: '0' }, 'percent', ''],
+])('convertDownPayment converts %j to the %s "%s"', (values, unit, expected) => {
+  expect(convertDownPayment({ homePrice: '400000', ...values }, unit, 2)).toBe(expected);
 });
