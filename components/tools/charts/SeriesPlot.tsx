@@ -58,7 +58,7 @@ export function SeriesPlot({
     maxValue: ticks[ticks.length - 1],
   };
   const tap = Gesture.Tap()
-    .withTestId('chart-tap')
+
     .runOnJS(true)
     .maxDistance(PLOT_MARGIN)
     .onStart(({ x }) => onSelect(findNearestIndex(plot, x - left)));

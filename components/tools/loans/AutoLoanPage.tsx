@@ -47,7 +47,7 @@ export function AutoLoanPage(): ReactNode {
         </FieldRow>
         <FieldRow>
           <PercentField label="Interest rate" field={fields.annualRatePercent} />
-          <NumberField label="Term" field={fields.termMonths} suffix="months" />
+          <NumberField label="Term" field={fields.termMonths} suffix="mo" />
         </FieldRow>
         <PresetChips
           label="Common terms"

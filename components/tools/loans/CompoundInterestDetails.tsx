@@ -52,11 +52,11 @@ export function CompoundInterestDetails({ input, result }: Props): ReactNode {
             ]}
             total={{ label: 'Future value', amount: result.futureValue }}
             highlightedIndex={1}
-            describeShare={(share) =>
-              `Interest is ${share} of the total. Your money grows ${formatDecimal(result.growthMultiple)}×.`
-            }
+            describeShare={(share) => `Interest is ${share} of the future value.`}
             formatAmount={formatMoney}
-          />
+          >
+            <BreakdownRow label="Your money grows" value={`${formatDecimal(result.growthMultiple)}×`} />
+          </ShareChartCard>
           <NearbyRatesCard input={input} />
         </>
       )}
