@@ -48,11 +48,14 @@ export function NumberInput({
   const [edit, setEdit] = useState<{ text: string; value: string } | null>(null);
   // A value that was set from outside replaces the typed text.
   const isEdited = edit?.value === value;
-  const text = isEdited ? edit.text : formatInputValue(value, numberFormat, options);
+  const formattedText = formatInputValue(value, numberFormat, options);
+  const text = isEdited ? edit.text : formattedText;
 
   function handleChangeText(typedText: string): void {
-    const isGrouped = !isEdited && isDecimalString(value);
-    const nextText = isGrouped ? removeStaleGrouping(text, typedText, numberFormat) : typedText;
+    // Separators that the user typed stay while the user keeps typing.
+    const isTyping = isEdited && typedText.length >= text.length;
+    const isGroupingStale = isDecimalString(value) && text === formattedText && !isTyping;
+    const nextText = isGroupingStale ? removeStaleGrouping(text, typedText, numberFormat) : typedText;
     const nextValue = parseInputText(nextText, numberFormat, options);
     setEdit({ text: nextText, value: nextValue });
     onChange(nextValue);

@@ -35,7 +35,8 @@ export function formatInputValue(
 
 /**
  * Returns `editedText` without the group separators that remain from `formattedText`. Deleting a digit from
- * `450,000` gives `45000`; `450,00` would be read as 450. Text that was pasted over the number is unchanged.
+ * `450,000` gives `45000`; `450,00` would be read as 450. Text that was pasted over the number, or that
+ * continues its grouping, is unchanged.
  */
 export function removeStaleGrouping(formattedText: string, editedText: string, format: NumberFormat): string {
   const maxCommonLength = Math.min(formattedText.length, editedText.length);
@@ -54,7 +55,8 @@ export function removeStaleGrouping(formattedText: string, editedText: string, f
   const suffixStart = editedText.length - suffixLength;
   const insertedText = editedText.slice(prefixLength, suffixStart);
   const isReplacement = prefixLength + suffixLength < formattedText.length;
-  if (isReplacement && insertedText.length > 1) return editedText;
+  const isPasted = isReplacement && insertedText.length > 1;
+  if (isPasted || insertedText.includes(format.groupSeparator)) return editedText;
   const ungroup = (text: string): string => text.replaceAll(format.groupSeparator, '');
   return ungroup(editedText.slice(0, prefixLength)) + insertedText + ungroup(editedText.slice(suffixStart));
 }

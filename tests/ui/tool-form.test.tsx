@@ -72,6 +72,19 @@ describe('a number field', () => {
     expect(getResult()).toHaveTextContent('$4,500.00');
   });
 
+  test('reads a digit deleted from a typed 450,000 as 45000', async () => {
+    await renderApp({ url });
+    for (const text of ['450,', '450,00', '450,000', '450,00']) fireEvent.changeText(getField('Bill'), text);
+    expect(getField('Bill')).toHaveDisplayValue('45000');
+  });
+
+  test('has a sign button when its range allows a negative number', async () => {
+    await renderApp({ url: '/tools?tool=percentage' });
+    fireEvent.changeText(screen.getAllByDisplayValue(/\d/).at(-1), '40');
+    fireEvent.press(screen.getAllByRole('button', { name: /^Change the sign/ }).at(-1));
+    expect(screen.getByDisplayValue('−40')).toBeVisible();
+  });
+
   test('reads a single separator in a rate as the decimal separator', async () => {
     await renderApp({ url, records: createToolRecords('tip', { bill: '1000' }) });
     fireEvent.changeText(getField('Tip'), '8,875');

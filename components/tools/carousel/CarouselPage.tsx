@@ -1,4 +1,4 @@
-import { createElement, type ReactNode } from 'react';
+import { createElement, useDeferredValue, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { ToolId } from '@/constants/tool-catalog';
 import { useStores } from '@/context/stores';
@@ -10,12 +10,12 @@ import { TOOL_PAGES } from './pages';
 /** Waits for the tool's record, so that a page never shows its defaults before the stored values. */
 export function CarouselPage({ toolId }: { toolId: ToolId }): ReactNode {
   const record = useStores().records.get(defineToolRecord(toolId));
-  const isLoaded = useStore(record, (state) => state.isLoaded);
-  const getPage = TOOL_PAGES[toolId];
-  if (!isLoaded || !getPage) return null;
+  // A store update renders synchronously. Deferring it lets a touch or a key interrupt the page's first render.
+  const isLoaded = useDeferredValue(useStore(record, (state) => state.isLoaded));
+  if (!isLoaded) return null;
   return (
     <ToolIdContext value={toolId}>
-      <ToolPalette toolId={toolId}>{createElement(getPage())}</ToolPalette>
+      <ToolPalette toolId={toolId}>{createElement(TOOL_PAGES[toolId]())}</ToolPalette>
     </ToolIdContext>
   );
 }

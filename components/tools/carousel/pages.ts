@@ -4,7 +4,7 @@ import type { ToolPageRegistry } from '../shared/page-registry';
 import { SHOPPING_PAGES } from '../shopping/pages';
 import { UTILITY_PAGES } from '../utilities/pages';
 
-export const TOOL_PAGES: Partial<ToolPageRegistry> = {
+export const TOOL_PAGES: ToolPageRegistry = {
   ...LOAN_PAGES,
   ...SHOPPING_PAGES,
   ...EVERYDAY_PAGES,

@@ -28,7 +28,7 @@ export function NumberField({ field, maxDecimalPlaces, trailing, ...props }: Num
   const [focusState, setFocusState] = useState<'untouched' | 'focused' | 'blurred'>('untouched');
   // Text without a digit is the start of a number while the user is typing.
   const isIncomplete = focusState === 'focused' && /^[-−.,]*$/.test(field.value);
-  const isSigned = field.range?.min.startsWith('-');
+  const isSigned = props.isSigned ?? field.range?.min.startsWith('-');
   // The button outlasts the focus, so that a screen reader or a keyboard can move to it.
   const offeredValue =
     focusState === 'untouched' ? null : getOfferedValue(calculatorValue, field, maxDecimalPlaces);

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { contentStyles, ScrollContent } from '@/components/ui/ScrollContent';
-import { SPACE } from '@/constants/tokens';
+import { MAX_CONTENT_WIDTH, SPACE } from '@/constants/tokens';
 import { ToolPageFooter } from './ToolPageFooter';
 import { usePageLayout } from './use-page-layout';
-
-const MAX_SIDE_BY_SIDE_WIDTH = 1080;
 
 type Props = {
   /** Stays in view above the scrolling inputs, or beside them in landscape. */
@@ -45,11 +43,11 @@ export function ToolPage({ result, actions, isResettable = true, children }: Pro
 
 const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', alignSelf: 'center' },
-  sideBySide: { flexDirection: 'row', maxWidth: MAX_SIDE_BY_SIDE_WIDTH },
+  sideBySide: { flexDirection: 'row', maxWidth: MAX_CONTENT_WIDTH },
   // Leaves horizontal drags to the carousel.
   scrollView: { touchAction: 'pan-y' },
   resultAbove: { flexGrow: 0, flexShrink: 0 },
-  resultBeside: { flexGrow: 0, width: '46%' },
+  resultBeside: { flexGrow: 0, width: '48%' },
   resultColumn: { paddingRight: 0 },
   bar: { paddingBottom: SPACE.sm },
   inputs: { flex: 1 },

@@ -15,9 +15,16 @@ export function joinPath(path: string, key: string | number): string {
   return path === '' ? String(key) : `${path}.${key}`;
 }
 
+function describeBound(bound: string, format: NumberFormat): string {
+  const isTrillion = bound.replace('-', '') === MAX_AMOUNT;
+  return isTrillion
+    ? `${localizeNumber(bound.replace(MAX_AMOUNT, '1'), format)} trillion`
+    : localizeNumber(bound, format);
+}
+
 function describeRange(range: InputRange, format: NumberFormat): string {
-  const min = localizeNumber(range.min, format);
-  const max = range.max === MAX_AMOUNT ? '1 trillion' : localizeNumber(range.max, format);
+  const min = describeBound(range.min, format);
+  const max = describeBound(range.max, format);
   if (range.isMinExclusive) return `Enter more than ${min}, up to ${max}.`;
   return `Enter ${range.isInteger ? 'a whole number from ' : ''}${min} to ${max}.`;
 }

@@ -10,7 +10,8 @@ test.each([
   ['deleting the first digit', '1,250', ',250', '250'],
   ['appending a digit', '450,000', '450,0001', '4500001'],
   ['replacing two digits with one', '450,120', '450,50', '45050'],
-  ['typing a comma as the decimal separator', '1,250', '1,250,', '1250,'],
+  ['typing the decimal separator', '1,250', '1,250.', '1250.'],
+  ['starting another group', '1,250', '1,250,', '1,250,'],
   ['pasting over the number', '450,000', '1.234,50', '1.234,50'],
 ])('removes stale grouping after %s', (_name, formattedText, editedText, expected) => {
   expect(removeStaleGrouping(formattedText, editedText, US_FORMAT)).toBe(expected);
