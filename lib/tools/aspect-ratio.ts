@@ -16,7 +16,7 @@ const COMMON_RATIOS = [
   { width: 2, height: 1, name: 'Streaming film' },
   { width: 19.5, height: 9, name: 'Phone screen' },
   { width: 21, height: 9, name: 'Ultrawide' },
-  { width: 2.39, height: 1, name: 'Scope cinema, ultrawide' },
+  { width: 2.39, height: 1, name: 'Ultrawide cinema' },
   { width: 32, height: 9, name: 'Super ultrawide' },
 ];
 

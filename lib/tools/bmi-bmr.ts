@@ -88,7 +88,7 @@ function calculateBmr(inputs: Inputs): Decimal {
     .plus(inputs.sex === 'male' ? 5 : -161);
 }
 
-// abortPipeEarly keeps text that is not a number away from the cross-field checks.
+// abortPipeEarly keeps invalid fields away from the cross-field checks.
 export const bmiBmrSchema = v.config(
   v.pipe(
     v.variant('measurementSystem', [metricSchema, imperialSchema]),

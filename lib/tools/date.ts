@@ -118,16 +118,19 @@ function applyOffset(offset: v.InferOutput<typeof dateOffsetFieldsSchema>): Date
   return addBusinessDays(date, sign * offset.businessDays);
 }
 
-export const dateOffsetSchema = v.pipe(
-  dateOffsetFieldsSchema,
-  v.forward(
-    v.partialCheck(
-      [['mode'], ['startDate'], ['direction'], ['years'], ['months'], ['weeks'], ['days'], ['businessDays']],
-      (offset) => isSupportedDate(applyOffset(offset)),
-      `From this date, the result falls outside the years ${MIN_YEAR} to ${MAX_YEAR}.`,
+// abortPipeEarly keeps invalid fields away from the cross-field checks.
+export const dateOffsetSchema = v.config(
+  v.pipe(
+    dateOffsetFieldsSchema,
+    v.forward(
+      v.check(
+        (offset) => isSupportedDate(applyOffset(offset)),
+        `From this date, the result falls outside the years ${MIN_YEAR} to ${MAX_YEAR}.`,
+      ),
+      ['startDate'],
     ),
-    ['startDate'],
   ),
+  { abortPipeEarly: true },
 );
 
 export type DateOffset = {

@@ -53,53 +53,48 @@ function describeScaleLimit({ input }: { input: { scale: GradeScale } }): string
   return `The ${input.scale} scale doesn’t go that high.`;
 }
 
-export const gpaSchema = v.pipe(
-  v.object({
-    scale: v.optional(v.picklist(GRADE_SCALES), '4.0'),
-    courses: v.pipe(v.array(courseSchema), v.maxLength(MAX_COURSE_COUNT)),
-    priorGpa: v.optional(gradePointAverageSchema),
-    priorCredits: v.optional(createDecimalInputSchema({ min: '0', max: '1000' })),
-    targetGpa: v.optional(gradePointAverageSchema),
-    remainingCredits: v.optional(createDecimalInputSchema({ min: '0.5', max: '1000' })),
-  }),
-  v.forward(
-    v.partialCheck(
-      [['scale'], ['courses']],
-      ({ scale, courses }) => courses.every(({ grade }) => grade in GRADE_POINTS[scale]),
-      'Choose a grade from this scale for every course.',
+// abortPipeEarly keeps invalid fields away from the cross-field checks.
+export const gpaSchema = v.config(
+  v.pipe(
+    v.object({
+      scale: v.optional(v.picklist(GRADE_SCALES), '4.0'),
+      courses: v.pipe(v.array(courseSchema), v.maxLength(MAX_COURSE_COUNT)),
+      priorGpa: v.optional(gradePointAverageSchema),
+      priorCredits: v.optional(createDecimalInputSchema({ min: '0', max: '1000' })),
+      targetGpa: v.optional(gradePointAverageSchema),
+      remainingCredits: v.optional(createDecimalInputSchema({ min: '0.5', max: '1000' })),
+    }),
+    v.forward(
+      v.check(
+        ({ scale, courses }) => courses.every(({ grade }) => grade in GRADE_POINTS[scale]),
+        'Choose a grade from this scale for every course.',
+      ),
+      ['courses'],
     ),
-    ['courses'],
-  ),
-  v.forward(
-    v.partialCheck(
-      [['scale'], ['priorGpa']],
-      ({ scale, priorGpa }) => isOnScale(priorGpa, scale),
-      describeScaleLimit,
+    v.forward(
+      v.check(({ scale, priorGpa }) => isOnScale(priorGpa, scale), describeScaleLimit),
+      ['priorGpa'],
     ),
-    ['priorGpa'],
-  ),
-  v.forward(
-    v.partialCheck(
-      [['scale'], ['targetGpa']],
-      ({ scale, targetGpa }) => isOnScale(targetGpa, scale),
-      describeScaleLimit,
+    v.forward(
+      v.check(({ scale, targetGpa }) => isOnScale(targetGpa, scale), describeScaleLimit),
+      ['targetGpa'],
     ),
-    ['targetGpa'],
-  ),
-  v.forward(
-    v.check(
-      ({ priorGpa, priorCredits }) => priorGpa === undefined || priorCredits !== undefined,
-      'Enter the credits behind that GPA.',
+    v.forward(
+      v.check(
+        ({ priorGpa, priorCredits }) => priorGpa === undefined || priorCredits !== undefined,
+        'Enter the credits behind that GPA.',
+      ),
+      ['priorCredits'],
     ),
-    ['priorCredits'],
-  ),
-  v.forward(
-    v.check(
-      ({ priorGpa, priorCredits }) => priorCredits === undefined || priorGpa !== undefined,
-      'Enter the GPA for those credits.',
+    v.forward(
+      v.check(
+        ({ priorGpa, priorCredits }) => priorCredits === undefined || priorGpa !== undefined,
+        'Enter the GPA for those credits.',
+      ),
+      ['priorGpa'],
     ),
-    ['priorGpa'],
   ),
+  { abortPipeEarly: true },
 );
 
 export type GpaTarget = {

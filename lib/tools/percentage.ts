@@ -67,7 +67,7 @@ const modeSchema = v.variant('mode', [
   }),
 ]);
 
-// abortPipeEarly keeps text that is not a number away from the divisor checks.
+// abortPipeEarly keeps invalid fields away from the cross-field checks.
 export const percentageSchema = v.config(modeSchema, { abortPipeEarly: true });
 
 type Inputs = v.InferOutput<typeof percentageSchema>;

@@ -31,28 +31,30 @@ function describeInvalidQuantity({ value, fromUnit }: Quantity): string | null {
   return quantity.isZero() || quantity.abs().gte(MIN_MAGNITUDE) ? null : 'That is too close to 0 to convert.';
 }
 
-export const unitConversionSchema = v.pipe(
-  v.object({
-    value: createDecimalInputSchema({ min: '-1e24', max: '1e24' }),
-    fromUnit: unitIdSchema,
-    toUnit: unitIdSchema,
-  }),
-  v.forward(
-    v.partialCheck(
-      [['fromUnit'], ['toUnit']],
-      ({ fromUnit, toUnit }) => getCategoryId(fromUnit) === getCategoryId(toUnit),
-      'Choose a unit of the same kind.',
+// abortPipeEarly keeps invalid fields away from the cross-field checks.
+export const unitConversionSchema = v.config(
+  v.pipe(
+    v.object({
+      value: createDecimalInputSchema({ min: '-1e24', max: '1e24' }),
+      fromUnit: unitIdSchema,
+      toUnit: unitIdSchema,
+    }),
+    v.forward(
+      v.check(
+        ({ fromUnit, toUnit }) => getCategoryId(fromUnit) === getCategoryId(toUnit),
+        'Choose a unit of the same kind.',
+      ),
+      ['toUnit'],
     ),
-    ['toUnit'],
-  ),
-  v.forward(
-    v.partialCheck(
-      [['value'], ['fromUnit']],
-      (quantity) => describeInvalidQuantity(quantity) === null,
-      (issue) => describeInvalidQuantity(issue.input) ?? '',
+    v.forward(
+      v.check(
+        (quantity) => describeInvalidQuantity(quantity) === null,
+        (issue) => describeInvalidQuantity(issue.input) ?? '',
+      ),
+      ['value'],
     ),
-    ['value'],
   ),
+  { abortPipeEarly: true },
 );
 
 export type MixedQuantity = { majorValue: string; minorValue: string; minorUnit: Unit };

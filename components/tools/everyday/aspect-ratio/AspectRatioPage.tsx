@@ -16,7 +16,7 @@ import { NO_VALUE, useFormatters } from '../../shared/use-formatters';
 import { useToolForm } from '../../shared/use-tool-form';
 import { useReadableFormat } from '../use-readable-format';
 import { RatioPreview } from './RatioPreview';
-import { RATIO_PRESETS, RESOLUTION_OPTIONS } from './size-presets';
+import { RATIO_ROWS, RESOLUTION_OPTIONS } from './size-presets';
 
 const ASPECT_RATIO_FORM = defineToolForm({
   toolId: 'aspect-ratio',
@@ -24,14 +24,12 @@ const ASPECT_RATIO_FORM = defineToolForm({
   getDefaults: () => ({ width: '1920', height: '1080', newWidth: '1280', newHeight: '' }),
 });
 
-const RATIO_OPTIONS = RATIO_PRESETS.map((ratio) => ({ value: ratio, label: ratio }));
-
 function describeCommonRatio(result: AspectRatio | null, decimalSeparator: string): string {
   if (!result) return 'Check the sizes below.';
   if (!result.nearestCommonRatio) return 'Not close to a common ratio';
   const { ratio, name, isExact } = result.nearestCommonRatio;
   const text = `${ratio.replace('.', decimalSeparator)} · ${name}`;
-  if (!isExact) return `Nearest: ${text}`;
+  if (!isExact) return `Near ${text}`;
   return ratio === result.ratio ? name : `Same as ${text}`;
 }
 
@@ -85,12 +83,15 @@ export function AspectRatioPage(): ReactNode {
           <NumberField label="Width" field={fields.width} />
           <NumberField label="Height" field={fields.height} />
         </FieldRow>
-        <ChipGroup
-          accessibilityLabel="Common ratios"
-          options={RATIO_OPTIONS}
-          value={RATIO_PRESETS.includes(sizeField.value) ? sizeField.value : result?.ratio}
-          onChange={sizeField.onChange}
-        />
+        {RATIO_ROWS.map(({ label, ratios }) => (
+          <ChipGroup
+            key={label}
+            accessibilityLabel={label}
+            options={ratios.map((ratio) => ({ value: ratio, label: ratio }))}
+            value={result?.nearestCommonRatio?.isExact ? result.nearestCommonRatio.ratio : undefined}
+            onChange={sizeField.onChange}
+          />
+        ))}
         <FieldRow>
           <NumberField label="New width" field={getNewSideField('newWidth')} />
           <NumberField label="New height" field={getNewSideField('newHeight')} />

@@ -1,7 +1,10 @@
 import type { PickerOption } from '../../shared/OptionPickerDialog';
 
 /** Each value is `width:height`. */
-export const RATIO_PRESETS = ['16:9', '4:3', '3:2', '1:1', '21:9', '9:16', '4:5', '2:3'];
+export const RATIO_ROWS = [
+  { label: 'Landscape ratios', ratios: ['16:9', '4:3', '3:2', '21:9'] },
+  { label: 'Square and portrait ratios', ratios: ['9:16', '4:5', '2:3', '1:1'] },
+];
 
 const RESOLUTIONS = [
   ['720p HD', 1280, 720],

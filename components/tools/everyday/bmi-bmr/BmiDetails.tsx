@@ -28,13 +28,9 @@ export function BmiDetails({ result, weightUnit }: { result: BmiBmr; weightUnit:
           />
         )}
         {waistToHeightRatio && (
-          <BreakdownRow
-            label="Waist to height"
-            value={
-              formatDecimal(waistToHeightRatio, 2) + (waistRisk ? ` (${WAIST_RISK_NAMES[waistRisk]})` : '')
-            }
-          />
+          <BreakdownRow label="Waist-to-height ratio" value={formatDecimal(waistToHeightRatio, 2)} />
         )}
+        {waistRisk && <BreakdownRow label="Risk from waist size" value={WAIST_RISK_NAMES[waistRisk]} />}
         <AppText variant="caption" color="secondaryText">
           {category
             ? 'BMI is a screening number, not a diagnosis. It doesn’t tell muscle from fat or apply in pregnancy.'

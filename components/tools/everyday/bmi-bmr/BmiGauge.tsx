@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
 import type { ColorScheme } from '@/constants/palette';
 import { FONT_FAMILY } from '@/constants/tokens';
 import { usePalette } from '@/context/palette';
-import { BMI_BANDS, getBandIndex, getGaugePosition, type BmiCategory } from '@/lib/tools/bmi-bands';
+import { BMI_BANDS, getGaugePosition, type BmiCategory } from '@/lib/tools/bmi-bands';
 import { useFormatters } from '../../shared/use-formatters';
 import { CATEGORY_NAMES } from './bmi-text';
 
 const WIDTH = 280;
-const HEIGHT = 152;
-const CENTER = { x: WIDTH / 2, y: 146 };
+const HEIGHT = 156;
+const CENTER = { x: WIDTH / 2, y: 150 };
 const ARC_RADIUS = 112;
 const ARC_WIDTH = 18;
-const LABEL_RADIUS = 133;
+const LABEL_RADIUS = 137;
 /** Half the gap between two bands, as a fraction of the gauge. */
 const BAND_MARGIN = 0.004;
 
@@ -35,11 +35,17 @@ function createBandPath(index: number): string {
   return `M ${start.x} ${start.y} A ${ARC_RADIUS} ${ARC_RADIUS} 0 0 1 ${end.x} ${end.y}`;
 }
 
+function getMarkerLine(position: number): { x1: number; y1: number; x2: number; y2: number } {
+  const inner = getPoint(position, ARC_RADIUS - ARC_WIDTH);
+  const outer = getPoint(position, ARC_RADIUS + ARC_WIDTH / 2);
+  return { x1: inner.x, y1: inner.y, x2: outer.x, y2: outer.y };
+}
+
 export function BmiGauge({ bmi, category }: { bmi: string; category: BmiCategory }): ReactNode {
   const palette = usePalette();
   const { formatDecimal } = useFormatters();
   const colors = BAND_COLORS[palette.scheme];
-  const marker = getPoint(getGaugePosition(Number(bmi)), ARC_RADIUS);
+  const marker = getMarkerLine(getGaugePosition(Number(bmi)));
   const bmiText = formatDecimal(bmi, 1);
   return (
     <View
@@ -59,12 +65,12 @@ export function BmiGauge({ bmi, category }: { bmi: string; category: BmiCategory
           />
         ))}
         {BMI_BANDS.slice(1).map((band, index) => {
-          const { x, y } = getPoint((index + 1) / BMI_BANDS.length, LABEL_RADIUS + (index === 0 ? 4 : 0));
+          const { x, y } = getPoint((index + 1) / BMI_BANDS.length, LABEL_RADIUS);
           return (
             <SvgText
               key={band.category}
               x={x}
-              y={y + 2}
+              y={y + 4}
               textAnchor="middle"
               fontFamily={FONT_FAMILY.medium}
               fontSize={12}
@@ -74,31 +80,24 @@ export function BmiGauge({ bmi, category }: { bmi: string; category: BmiCategory
             </SvgText>
           );
         })}
-        <Circle
-          cx={marker.x}
-          cy={marker.y}
-          r={12}
-          fill={palette.text}
-          stroke={palette.card}
-          strokeWidth={3}
-        />
-        <Circle cx={marker.x} cy={marker.y} r={5} fill={colors[getBandIndex(Number(bmi))]} />
+        <Line {...marker} stroke={palette.card} strokeWidth={11} strokeLinecap="round" />
+        <Line {...marker} stroke={palette.text} strokeWidth={6} strokeLinecap="round" />
         <SvgText
           x={CENTER.x}
-          y={114}
+          y={CENTER.y - 30}
           textAnchor="middle"
           fontFamily={FONT_FAMILY.bold}
-          fontSize={40}
+          fontSize={38}
           fill={palette.text}
         >
           {bmiText}
         </SvgText>
         <SvgText
           x={CENTER.x}
-          y={140}
+          y={CENTER.y - 4}
           textAnchor="middle"
           fontFamily={FONT_FAMILY.semibold}
-          fontSize={16}
+          fontSize={15}
           fill={palette.text}
         >
           {CATEGORY_NAMES[category]}

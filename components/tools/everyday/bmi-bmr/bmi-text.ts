@@ -11,9 +11,9 @@ export const CATEGORY_NAMES: Record<BmiCategory, string> = {
 };
 
 export const WAIST_RISK_NAMES: Record<WaistRisk, string> = {
-  low: 'no added risk',
-  increased: 'increased risk',
-  high: 'high risk',
+  low: 'Low',
+  increased: 'Increased',
+  high: 'High',
 };
 
 export const ACTIVITY_OPTIONS = [

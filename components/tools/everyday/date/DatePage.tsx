@@ -61,7 +61,7 @@ export function DatePage(): ReactNode {
             </FieldRow>
             <CountField
               label="Business days"
-              note="Monday to Friday, holidays included."
+              note="Skips weekends, but not public holidays."
               field={fields.businessDays}
             />
           </>

@@ -3,7 +3,7 @@ import type { DateDifference, DateOffset } from '@/lib/tools/date';
 import { ShareChartCard } from '../../charts/ShareChartCard';
 import { BreakdownCard, BreakdownRow } from '../../shared/Breakdown';
 import { ResultCard } from '../../shared/ResultCard';
-import { useFormatters } from '../../shared/use-formatters';
+import { NO_VALUE, useFormatters } from '../../shared/use-formatters';
 import { formatDate, formatDuration, formatWeekday } from './date-text';
 
 export function DifferenceResult({ result }: { result: DateDifference | null }): ReactNode {
@@ -19,10 +19,8 @@ export function DifferenceResult({ result }: { result: DateDifference | null }):
       }
       statistics={[
         {
-          label: 'Weeks',
-          value:
-            formatDecimal(result?.totalWeeks) +
-            (result?.daysAfterWeeks ? ` + ${result.daysAfterWeeks}d` : ''),
+          label: 'Weeks and days',
+          value: result ? `${formatDecimal(result.totalWeeks)} wk ${result.daysAfterWeeks} d` : NO_VALUE,
         },
         { label: 'Business days', value: formatDecimal(result?.businessDays) },
       ]}
@@ -55,7 +53,7 @@ export function DifferenceDetails({ result }: { result: DateDifference }): React
         ]}
         total={{ label: 'All days', amount: String(result.totalDays) }}
         highlightedIndex={0}
-        describeShare={(share) => `${share} are business days. Public holidays are not left out.`}
+        describeShare={(share) => `${share} are business days. That count includes public holidays.`}
         formatAmount={formatDecimal}
       />
     </>
@@ -67,9 +65,10 @@ export function OffsetResult({ result }: { result: DateOffset | null }): ReactNo
   const date = result ? formatDate(result.resultDate) : undefined;
   return (
     <ResultCard
-      label={result ? formatWeekday(result.resultDate) : 'Date'}
+      label="Date"
       value={date}
       copyText={date}
+      message={result ? formatWeekday(result.resultDate) : 'Check the numbers below.'}
       statistics={[
         {
           label: result && result.totalDays < 0 ? 'Days earlier' : 'Days later',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
-import { SPACE } from '@/constants/tokens';
+import { MAX_FONT_SCALE, SPACE, TYPE_SCALE } from '@/constants/tokens';
 import { createStyleHook } from '@/context/palette';
 import { MINUS_SIGN } from '@/lib/number-format/number-format';
 import type { Fields } from '@/lib/tools/form/fields';
@@ -45,6 +45,7 @@ export function CourseRow({ index, fields, scale, onRemove }: Props): ReactNode 
   const isStacked = Math.min(width, height) / fontScale < MIN_SINGLE_LINE_WIDTH;
   // On a single line, the first row's labels are the column headings.
   const isLabelHidden = !isStacked && index > 0;
+  const labelHeight = TYPE_SCALE.label.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   const defaultName = `Course ${index + 1}`;
   return (
     <View style={[styles.row, isStacked && styles.stackedRow, isStacked && index > 0 && styles.separated]}>
@@ -85,7 +86,7 @@ export function CourseRow({ index, fields, scale, onRemove }: Props): ReactNode 
         color="secondaryText"
         accessibilityLabel={`Remove ${fields.name.value || defaultName}`}
         onPress={onRemove}
-        style={[styles.removeButton, !isLabelHidden && { marginTop: 16 * fontScale + 8 }]}
+        style={[styles.removeButton, !isLabelHidden && { marginTop: labelHeight + SPACE.sm }]}
       />
     </View>
   );

@@ -44,8 +44,8 @@ export function PercentageChart({ groupId, result, formatAmount }: Props): React
       parts={[highlighted, rest]}
       total={whole}
       highlightedIndex={0}
-      describeShare={(share) =>
-        `The ${highlighted.label.toLowerCase()} is about ${share} of the ${whole.label.toLowerCase()}.`
+      describeShare={() =>
+        `The ${highlighted.label.toLowerCase()} as a share of the ${whole.label.toLowerCase()}`
       }
       formatAmount={formatAmount}
     />

@@ -45,24 +45,26 @@ function useValueFormatters(): Record<ValueKind, (value: string | null | undefin
   const formatPercentDigits = useReadableFormat(6);
   return {
     number: useReadableFormat(12),
-    money: (value) =>
-      formatMoney(
-        value,
-        Math.max(currencyDigits, Math.min(MAX_DECIMAL_PLACES, new Decimal(value ?? 0).decimalPlaces())),
-      ),
     percent: (value) => (value ? `${formatPercentDigits(value)}%` : NO_VALUE),
+    // A unit cost such as 0.125 keeps its digits.
+    money: (value) => {
+      const decimalPlaces = Math.min(MAX_DECIMAL_PLACES, new Decimal(value ?? 0).decimalPlaces());
+      return formatMoney(value, Math.max(currencyDigits, decimalPlaces));
+    },
   };
 }
 
 export function PercentagePage(): ReactNode {
   const { values, inputs, fields } = useToolForm(PERCENTAGE_FORM);
   const formatters = useValueFormatters();
+  const { formatPercent } = useFormatters();
   const result = inputs && calculatePercentage(inputs);
   const { group, mode } = getMode(values.mode);
 
   function formatMember(member: keyof Percentage): string {
-    const isPercent = member === 'value' ? mode.isResultPercent : member.startsWith('percent');
-    return formatters[isPercent ? 'percent' : group.amountKind](result?.[member]);
+    if (member === 'percentOfBase' || member === 'percentOfTotal') return formatPercent(result?.[member], 2);
+    const kind = member === 'value' && mode.isResultPercent ? 'percent' : group.amountKind;
+    return formatters[kind](result?.[member]);
   }
 
   const sentence = mode.createSentence({

@@ -104,7 +104,7 @@ export const MODE_GROUPS: ModeGroup[] = [
       },
       {
         id: 'increase',
-        label: 'Increase',
+        label: 'Raise',
         resultLabel: 'New value',
         fieldNames: ['oldValue', 'changePercent'],
         createSentence: ({ formatResult, formatInput }) =>
@@ -112,7 +112,7 @@ export const MODE_GROUPS: ModeGroup[] = [
       },
       {
         id: 'decrease',
-        label: 'Decrease',
+        label: 'Lower',
         resultLabel: 'New value',
         fieldNames: ['oldValue', 'changePercent'],
         createSentence: ({ formatResult, formatInput }) =>

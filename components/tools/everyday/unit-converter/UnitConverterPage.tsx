@@ -35,7 +35,7 @@ export function UnitConverterPage(): ReactNode {
   const setTargetUnit = (unitId: string): void => setValues(selectTargetUnit(values, unitId));
 
   function describeResult(): string {
-    if (!result) return 'Enter a value to convert.';
+    if (!result) return 'Check the value below.';
     if (result.mixed) {
       const { majorValue, minorValue, minorUnit } = result.mixed;
       return `${formatValue(majorValue)} ${toUnit.symbol} ${formatValue(minorValue)} ${minorUnit.symbol}`;

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineToolForm } from '@/lib/tools/form/form-definition';
-import { unitConversionSchema } from '@/lib/tools/unit-converter';
+import { unitConversionSchema, unitIdSchema } from '@/lib/tools/unit-converter';
 import {
   getCategoryId,
   UNIT_CATEGORIES,
@@ -8,10 +8,7 @@ import {
   type UnitCategoryId,
 } from '@/lib/tools/units/unit-categories';
 
-const unitPairSchema = v.object({
-  fromUnit: unitConversionSchema.entries.fromUnit,
-  toUnit: unitConversionSchema.entries.toUnit,
-});
+const unitPairSchema = v.object({ fromUnit: unitIdSchema, toUnit: unitIdSchema });
 
 type UnitPair = v.InferOutput<typeof unitPairSchema>;
 

@@ -1,0 +1,44 @@
+import { screen } from 'expo-router/testing-library';
+import { enterText, GERMAN_SERVICES, getHeadline, renderTool, selectOption } from './tool-driver';
+
+test.each([
+  ['find-part', '15% of 240 is 36.'],
+  ['find-percent', '36 is 15% of 240.'],
+  ['find-whole', '36 is 15% of 240.'],
+  ['change', 'From 80 to 100 is a change of 25%.'],
+  ['increase', '80 plus 20% is 96.'],
+  ['decrease', '80 minus 20% is 64.'],
+  ['add-tax', '$120.00 plus 8% tax is $129.60.'],
+  ['remove-tax', '$120.00 is $111.11 before 8% tax.'],
+  ['profit', 'Selling at $100.00 gives a margin of 40%.'],
+  ['markup', '$60.00 marked up 50% is $90.00.'],
+  ['margin', 'Sell at $100.00 for a margin of 40%.'],
+])('states the result of %s in a sentence', async (mode, sentence) => {
+  await renderTool('percentage', { mode });
+
+  expect(screen.getByText(sentence)).toBeOnTheScreen();
+});
+
+test('explains a change from zero', async () => {
+  await renderTool('percentage');
+  selectOption('Change');
+  enterText('Starting value', '0');
+
+  expect(getHeadline()).toHaveTextContent('—');
+  expect(screen.getByText('A change from 0 has no percent.')).toBeOnTheScreen();
+});
+
+test('ignores an invalid field of another mode', async () => {
+  await renderTool('percentage', { whole: 'many' });
+  selectOption('Tax');
+
+  expect(getHeadline()).toHaveTextContent('$129.60');
+});
+
+test('removes tax from a German price', async () => {
+  await renderTool('percentage', { mode: 'remove-tax' }, GERMAN_SERVICES);
+  enterText('Price', '1.190,00 €');
+  enterText('Tax rate', '19');
+
+  expect(getHeadline()).toHaveTextContent(/^1\.000,00\s€$/);
+});
