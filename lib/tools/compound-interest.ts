@@ -10,7 +10,7 @@ import {
   positiveAmountSchema,
 } from './input-schemas';
 
-const NEARBY_RATE_OFFSETS = [-2, -1, 1, 2];
+const NEARBY_RATE_OFFSETS = [-2, 2];
 
 const frequencySchema = createIntegerInputSchema(1, 365);
 
@@ -127,7 +127,7 @@ export function calculateCompoundInterest(input: CompoundInterestInput): Compoun
   };
 }
 
-/** Returns the future value at the valid rates that are one and two percentage points from the input's. */
+/** Returns the future value at the valid rates that are two percentage points from the input's. */
 export function compareNearbyRates(
   input: CompoundInterestInput,
 ): { annualRatePercent: string; futureValue: string }[] {

@@ -10,7 +10,6 @@ import {
   currencyDigitsSchema,
   percentSchema,
 } from './input-schemas';
-import { getPercentOf } from './money';
 
 /** The share of the final balance that the income estimate withdraws in the first year. */
 export const WITHDRAWAL_PERCENT = 4;
@@ -71,36 +70,42 @@ export type RetirementResult = {
 type Fields = v.InferOutput<typeof retirementSchema>;
 type Contributions = { employee: Decimal; employer: Decimal; isLimited: boolean };
 
-function getMatch(fields: Fields, employee: Decimal, matchedSalary: Decimal): Decimal {
-  const matchedAmount = Decimal.min(employee, matchedSalary.times(fields.matchLimitPercent).div(100));
-  return getPercentOf(matchedAmount, fields.matchPercent, fields.currencyDigits);
+function toRate(percent: string): Decimal {
+  return new Decimal(percent).div(100);
 }
 
-function getContributions(fields: Fields, salary: Decimal, age: number): Contributions {
-  const elected = getPercentOf(salary, fields.contributionPercent, fields.currencyDigits);
-  if (!fields.hasUsLimits) {
-    return { employee: elected, employer: getMatch(fields, elected, salary), isLimited: false };
-  }
+/** Returns a function that gives one year's contributions, rounded to `currencyDigits`. */
+function createContributionFunction(fields: Fields): (salary: Decimal, age: number) => Contributions {
   const { electiveDeferralLimit, annualAdditionsLimit, compensationLimit } = FIGURES.retirement401k;
-  const employee = Decimal.min(elected, getDeferralLimit(FIGURES, age));
-  const match = getMatch(fields, employee, Decimal.min(salary, compensationLimit));
-  // Catch-up contributions do not count toward the annual additions limit.
-  const maxMatch = Decimal.min(salary, annualAdditionsLimit).minus(
-    Decimal.min(employee, electiveDeferralLimit),
-  );
-  return { employee, employer: Decimal.min(match, maxMatch), isLimited: employee.lt(elected) };
-}
+  const contributionRate = toRate(fields.contributionPercent);
+  const matchRate = toRate(fields.matchPercent);
+  const matchLimitRate = toRate(fields.matchLimitPercent);
+  const getMatch = (employee: Decimal, salary: Decimal): Decimal =>
+    Decimal.min(employee, salary.times(matchLimitRate))
+      .times(matchRate)
+      .toDecimalPlaces(fields.currencyDigits);
 
-function getGrowthFactor(percent: string): Decimal {
-  return new Decimal(percent).div(100).plus(1);
+  return (salary, age) => {
+    const elected = salary.times(contributionRate).toDecimalPlaces(fields.currencyDigits);
+    if (!fields.hasUsLimits)
+      return { employee: elected, employer: getMatch(elected, salary), isLimited: false };
+    const employee = Decimal.min(elected, getDeferralLimit(FIGURES, age));
+    const match = getMatch(employee, Decimal.min(salary, compensationLimit));
+    // Catch-up contributions do not count toward the annual additions limit.
+    const maxMatch = Decimal.min(salary, annualAdditionsLimit).minus(
+      Decimal.min(employee, electiveDeferralLimit),
+    );
+    return { employee, employer: Decimal.min(match, maxMatch), isLimited: employee.lt(elected) };
+  };
 }
 
 export function calculateRetirement(input: RetirementInput): RetirementResult | null {
   const { success, output } = v.safeParse(retirementSchema, input);
   if (!success) return null;
   const { currentAge, retirementAge, currencyDigits } = output;
-  const returnFactor = getGrowthFactor(output.annualReturnPercent);
-  const salaryFactor = getGrowthFactor(output.salaryGrowthPercent);
+  const returnFactor = toRate(output.annualReturnPercent).plus(1);
+  const salaryFactor = toRate(output.salaryGrowthPercent).plus(1);
+  const getContributions = createContributionFunction(output);
   const startingBalance = new Decimal(output.currentBalance).toDecimalPlaces(currencyDigits);
 
   let salary = new Decimal(output.salary).toDecimalPlaces(currencyDigits);
@@ -117,7 +122,7 @@ export function calculateRetirement(input: RetirementInput): RetirementResult | 
   });
   const yearlyTotals = [getTotals(currentAge)];
   for (let age = currentAge; age < retirementAge; age += 1) {
-    const contributions = getContributions(output, salary, age);
+    const contributions = getContributions(salary, age);
     if (contributions.isLimited) firstLimitedAge ??= age;
     balance = balance.times(returnFactor).plus(contributions.employee).plus(contributions.employer);
     own = own.plus(contributions.employee);
@@ -128,7 +133,7 @@ export function calculateRetirement(input: RetirementInput): RetirementResult | 
 
   const yearCount = retirementAge - currentAge;
   const finalTotals = yearlyTotals[yearCount];
-  const presentValue = balance.div(getGrowthFactor(output.inflationPercent).pow(yearCount));
+  const presentValue = balance.div(toRate(output.inflationPercent).plus(1).pow(yearCount));
   const monthlyIncome = presentValue.times(WITHDRAWAL_PERCENT).div(100 * MONTHS_PER_YEAR);
   return {
     finalBalance: finalTotals.balance,

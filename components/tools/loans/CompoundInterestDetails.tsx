@@ -76,7 +76,7 @@ function GoalCard({ input, result }: Props): ReactNode {
       <AppText>
         {isReached
           ? `You reach ${target}. Any one of these is enough:`
-          : `To reach ${target}, change one of these:`}
+          : `To reach ${target}, you need one of these:`}
       </AppText>
       <BreakdownRow label={`Every ${period?.toLowerCase()}`} value={formatMoney(goalOptions.deposit)} />
       <BreakdownRow label="Start with" value={formatMoney(goalOptions.principal)} />
