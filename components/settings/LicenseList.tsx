@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
@@ -29,9 +30,12 @@ export function LicenseList(): ReactNode {
             <Button label="Close" variant="secondary" onPress={closeDialog} style={dialogStyles.button} />
           }
         >
-          <AppText variant="caption" color="secondaryText" selectable>
-            {licenses.texts[openWork.textIndex]}
-          </AppText>
+          {/* Focusable, so that a hardware keyboard can scroll the text. */}
+          <View tabIndex={0}>
+            <AppText variant="caption" color="secondaryText" selectable>
+              {licenses.texts[openWork.textIndex]}
+            </AppText>
+          </View>
         </Dialog>
       )}
     </>

@@ -50,10 +50,12 @@ function listBundledPackageDirectories() {
 
 function describePackage(directory) {
   const { name, license } = readJson(path.join(directory, 'package.json'));
-  const fileName = readdirSync(directory).find((candidate) => /^licen[sc]e(\.\w+)?$/i.test(candidate));
-  const text = fileName
-    ? readLicenseText(path.join(directory, fileName))
-    : `This package declares the ${license} license (https://spdx.org/licenses/${license}) and includes no license file.`;
+  // A font package has two files: LICENSE and LICENSE_FONT.
+  const fileNames = readdirSync(directory).filter((fileName) => /^licen[sc]e/i.test(fileName));
+  const text =
+    fileNames.length > 0
+      ? fileNames.map((fileName) => readLicenseText(path.join(directory, fileName))).join('\n\n')
+      : `This package declares the ${license} license (https://spdx.org/licenses/${license}) and includes no license file.`;
   return { name, license, text };
 }
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Vibration } from 'react-native';
 import { useRecord, useStores } from '@/context/stores';
 import { createFakeNotifications } from '@/dev/fakes/fake-notifications';
+import { pressLabel } from '../support/press-label';
 import { advanceTime, renderApp } from '../support/render-app';
 
 // Screens, tool pages and the calculator's parts all call one of these hooks, so the calls count their renders.
@@ -14,18 +15,13 @@ const TIMER_URL = '/tools?tool=egg-timer';
 const JAMMY_MS = 420_000;
 const ALERT_TITLE = 'Your eggs are ready';
 
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
-}
-
 async function openTimer(notifications = createFakeNotifications()) {
   return { ...(await renderApp({ url: TIMER_URL, services: { notifications } })), notifications };
 }
 
 async function startTimer(notifications?) {
   const app = await openTimer(notifications);
-  await pressControl('Start');
+  await pressLabel('Start');
   return app;
 }
 
@@ -56,7 +52,7 @@ describe('before the start', () => {
 
   test('the choices set the time and survive a relaunch', async () => {
     const app = await openTimer();
-    for (const label of [/^Soft/, 'Medium', 'Room']) await pressControl(label);
+    for (const label of [/^Soft/, 'Medium', 'Room']) await pressLabel(label);
     await app.relaunch();
     expect(getClock()).toHaveTextContent('4:35');
   });
@@ -66,7 +62,7 @@ describe('before the start', () => {
     ['100', 'Enter a whole number from 0 to 99.'],
   ])('a custom time of %s minutes cannot start and says why', async (minutes, expectedMessage) => {
     await openTimer();
-    await pressControl('Custom time');
+    await pressLabel('Custom time');
     fireEvent.changeText(screen.getByLabelText('Minutes'), minutes);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(getClock()).toHaveTextContent('—');
@@ -102,7 +98,7 @@ describe('the countdown', () => {
   test('stands still while paused', async () => {
     await startTimer();
     await advanceTime(2000);
-    await pressControl('Pause');
+    await pressLabel('Pause');
     await advanceTime(60_000);
     expect(getClock()).toHaveTextContent('6:58');
   });
@@ -123,7 +119,7 @@ describe('the countdown', () => {
 
   test('shows on the calculator, and opens the timer from there', async () => {
     const app = await (await startTimer()).relaunch('/');
-    await pressControl('Egg timer, 7 minutes left');
+    await pressLabel('Egg timer, 7 minutes left');
     expect(app.getPathname()).toBe('/tools');
     expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
   });
@@ -138,16 +134,16 @@ describe('the notification', () => {
 
   test.each(['Pause', 'Reset'])('is canceled by %s', async (label) => {
     const { notifications } = await startTimer();
-    await pressControl(label);
+    await pressLabel(label);
     expect(notifications.scheduled).toBeNull();
   });
 
   test('is scheduled for the new end by Resume', async () => {
     const { notifications } = await startTimer();
     skipTime(20_000);
-    await pressControl('Pause');
+    await pressLabel('Pause');
     skipTime(60_000);
-    await pressControl('Resume');
+    await pressLabel('Resume');
     expect(notifications.scheduled.endsAt).toBe(Date.now() + JAMMY_MS - 20_000);
   });
 
@@ -156,7 +152,7 @@ describe('the notification', () => {
     let answerPrompt;
     notifications.requestPermission = () => new Promise((resolve) => (answerPrompt = resolve));
     await startTimer(notifications);
-    await pressControl('Reset');
+    await pressLabel('Reset');
     await act(async () => answerPrompt(true));
     expect(notifications.scheduled).toBeNull();
   });
@@ -169,7 +165,7 @@ describe('the notification', () => {
 
   test('is scheduled on the return from granting permission in the system settings', async () => {
     const { notifications } = await startTimer(createFakeNotifications({ isAllowed: false }));
-    await pressControl(/^Notifications are off/);
+    await pressLabel(/^Notifications are off/);
     notifications.isAllowed = true;
     await returnToForeground();
     expect(notifications.calls).toContain('openPermissionSettings');
@@ -190,16 +186,16 @@ describe('Android’s exact alarm permission', () => {
 
   test('is explained at the first start only', async () => {
     const app = await startTimer(createAndroidNotifications());
-    await pressControl('Not now');
-    await pressControl('Reset');
+    await pressLabel('Not now');
+    await pressLabel('Reset');
     await app.relaunch();
-    await pressControl('Start');
+    await pressLabel('Start');
     expect(screen.queryByText('Get the alert on time')).toBeNull();
   });
 
   test('opens the system page, and the return schedules the notification again', async () => {
     const { notifications } = await startTimer(createAndroidNotifications());
-    await pressControl('Open settings');
+    await pressLabel('Open settings');
     expect(notifications.calls.at(-1)).toBe('openExactAlarmSettings');
     await returnToForeground();
     expect(countCalls(notifications, 'scheduleTimerAlert')).toBeGreaterThan(1);
@@ -237,7 +233,7 @@ describe('the in-app alert', () => {
   test('ignores a tap that was meant for the screen behind it', async () => {
     await startTimer();
     await finishTimer();
-    await pressControl('Done');
+    await pressLabel('Done');
     expect(screen.getByText(ALERT_TITLE)).toBeOnTheScreen();
   });
 
@@ -245,7 +241,7 @@ describe('the in-app alert', () => {
     const app = await startTimer();
     await finishTimer();
     await advanceTime(1000);
-    await pressControl('Done');
+    await pressLabel('Done');
     await app.relaunch();
     expect(screen.queryByText(ALERT_TITLE)).toBeNull();
     expect(getClock()).toHaveTextContent('7:00');

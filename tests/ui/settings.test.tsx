@@ -5,6 +5,7 @@ import { DARK_PALETTE, LIGHT_PALETTE, THEMES } from '@/constants/themes';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { decodeRecord } from '@/lib/storage/record-codec';
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '@/lib/settings/settings';
+import { pressLabel } from '../support/press-label';
 import { advanceTime, renderApp } from '../support/render-app';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
@@ -17,11 +18,6 @@ function openSettings({ settings = {}, ...options } = {}) {
     records: { settings: { ...DEFAULT_SETTINGS, ...settings } },
     ...options,
   });
-}
-
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime();
 }
 
 function getStoredSettings({ services }) {
@@ -45,7 +41,7 @@ describe('themes', () => {
 
   test('a selected theme survives a relaunch', async () => {
     const app = await openSettings();
-    await pressControl('Black, dark theme');
+    await pressLabel('Black, dark theme');
     await app.relaunch();
     expect(screen.getByLabelText('Black, dark theme')).toBeChecked();
     expect(getSystemBackground()).toBe('#000000');
@@ -54,34 +50,42 @@ describe('themes', () => {
   test('native controls take the scheme of the selected theme, until the app matches the device again', async () => {
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
     await openSettings();
-    await pressControl('Black, dark theme');
-    await pressControl(/^Match device/);
+    await pressLabel('Black, dark theme');
+    await pressLabel(/^Match device/);
     expect(setColorScheme.mock.calls.flat()).toEqual(['unspecified', 'dark', 'unspecified']);
   });
 
   test('turning off "Match device" keeps the theme that is showing', async () => {
     useColorScheme.mockReturnValue('dark');
     const app = await openSettings();
-    await pressControl(/^Match device/);
+    await pressLabel(/^Match device/);
     expect(getStoredSettings(app).themeId).toBe('night');
   });
 
   test('a locked theme opens Upgrade and is not applied', async () => {
     const app = await openSettings();
-    await pressControl('Neon, dark theme, premium');
+    await pressLabel('Neon, dark theme, premium');
     expect(app.getPathname()).toBe('/upgrade');
     expect(getStoredSettings(app).themeId).toBe('system');
   });
 
+  test('a locked theme is applied after the purchase', async () => {
+    await openSettings();
+    await pressLabel('Neon, dark theme, premium');
+    await pressLabel(/^Buy/);
+    await advanceTime(1000);
+    expect(getSystemBackground()).toBe(getThemeBackground('neon'));
+  });
+
   test('a premium user can apply a premium theme', async () => {
     await openSettings({ isPremium: true });
-    await pressControl('Neon, dark theme');
+    await pressLabel('Neon, dark theme');
     expect(getSystemBackground()).toBe(getThemeBackground('neon'));
   });
 
   test('after a downgrade the default shows and the premium theme stays stored', async () => {
     const app = await openSettings({ settings: { themeId: 'neon' } });
-    await pressControl('Square');
+    await pressLabel('Square');
     expect(getSystemBackground()).toBe(LIGHT_PALETTE.background);
     expect(getStoredSettings(app).themeId).toBe('neon');
   });
@@ -103,7 +107,7 @@ test.each([
   [[/^Measurements/, /^Metric/], { measurementSystem: 'metric' }],
 ])('pressing %s stores %j', async (labels, expectedChanges) => {
   const app = await openSettings();
-  for (const label of labels) await pressControl(label);
+  for (const label of labels) await pressLabel(label);
   expect(getStoredSettings(app)).toEqual({ ...DEFAULT_SETTINGS, ...expectedChanges });
 });
 
@@ -116,14 +120,14 @@ test('the display preview shows the number format and the decimal places', async
 
 test('turning haptics on plays one, and turning them off plays none', async () => {
   const { services } = await openSettings();
-  await pressControl(/^Haptics/);
-  await pressControl(/^Haptics/);
+  await pressLabel(/^Haptics/);
+  await pressLabel(/^Haptics/);
   expect(services.haptics.effects).toEqual(['key']);
 });
 
 test('"Edit keypad" opens the keypad editor', async () => {
   const app = await openSettings();
-  await pressControl(/^Edit keypad/);
+  await pressLabel(/^Edit keypad/);
   expect(app.getPathname()).toBe('/');
   expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
@@ -137,16 +141,16 @@ describe('currency and measurements', () => {
 
   test('a currency found by search is used by the tools', async () => {
     const app = await openSettings();
-    await pressControl(/^Currency/);
+    await pressLabel(/^Currency/);
     fireEvent.changeText(screen.getByLabelText('Search currencies'), 'yen');
-    await pressControl(/^Japanese Yen/);
+    await pressLabel(/^Japanese Yen/);
     await app.relaunch('/tools?tool=tip');
     expect(within(screen.getByTestId('result-card')).getByTestId('result-value')).toHaveTextContent(/^¥/);
   });
 
   test('"Match device" removes the currency override', async () => {
     const app = await openSettings({ url: '/settings/currency', settings: { currencyCode: 'JPY' } });
-    await pressControl('Match device, US Dollar');
+    await pressLabel('Match device, US Dollar');
     expect(getStoredSettings(app).currencyCode).toBeNull();
   });
 
@@ -159,7 +163,7 @@ describe('currency and measurements', () => {
 
 test('the license of the font can be read', async () => {
   await openSettings();
-  await pressControl('Open-source licenses');
-  await pressControl('Space Grotesk, OFL-1.1');
+  await pressLabel('Open-source licenses');
+  await pressLabel('Space Grotesk, OFL-1.1');
   expect(screen.getByText(/SIL OPEN FONT LICENSE Version 1\.1/)).toBeOnTheScreen();
 });
