@@ -1,9 +1,8 @@
-/** Ignores case, accents and brackets, so that `401k` matches `401(k)`. */
+import { foldText } from './text-match';
+
+/** Also ignores brackets and superscripts, so that `401k` matches `401(k)` and `m2` matches `m²`. */
 function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F()]/g, '')
-    .toLowerCase();
+  return foldText(text.normalize('NFKD')).replace(/[()]/g, '');
 }
 
 /** Returns the items whose text contains every word of `query`. */

@@ -41,8 +41,6 @@ export function SliderField({
     >
       <PagingLock>
         <Slider
-          // The library's web slider caches its position on mounting, when its page may be off screen.
-          key={String(isPageActive)}
           accessibilityLabel={label}
           aria-valuemin={min}
           aria-valuemax={max}
@@ -57,11 +55,15 @@ export function SliderField({
           minimumTrackTintColor={palette.accent}
           maximumTrackTintColor={palette.inputBorder}
           thumbTintColor={palette.accent}
-          style={styles.slider}
+          style={isPageActive ? styles.slider : styles.offScreenSlider}
         />
       </PagingLock>
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: MIN_TARGET_SIZE } });
+const styles = StyleSheet.create({
+  slider: { height: MIN_TARGET_SIZE },
+  // Looks the same. The library's web slider reads its position only when its size changes.
+  offScreenSlider: { height: MIN_TARGET_SIZE + 2, marginVertical: -1 },
+});
