@@ -14,6 +14,13 @@ async function openHistory(page, settings = {}) {
   await openApp(page, { records: { ...records, settings: { ...DEFAULT_SETTINGS, ...settings } } });
   await page.getByRole('button', { name: 'History' }).tap();
   await expect.poll(async () => (await getCenter(page.getByTestId('history-handle'))).y).toBeLessThan(76);
+  await expect(page.getByTestId('history-card').nth(9)).toBeAttached();
+}
+
+async function scrollList(page) {
+  // The pause prevents a fling, during which Chromium uses a tap only to stop the scrolling.
+  await dragTouch(page, { x: 180, y: 780 }, { x: 180, y: 280 }, () => page.waitForTimeout(300));
+  await expect(getNewestCard(page)).not.toBeInViewport();
 }
 
 for (const animations of [true, false]) {
@@ -50,10 +57,18 @@ test('a tap above the sheet closes it', async ({ page }) => {
 
 test('a search after scrolling shows its first match and keeps the focus', async ({ page }) => {
   await openHistory(page);
-  await dragTouch(page, { x: 180, y: 780 }, { x: 180, y: 280 });
-  await expect(getNewestCard(page)).not.toBeInViewport();
+  await scrollList(page);
   await page.getByLabel('Search history').tap();
   await page.keyboard.type('rent');
   await expect(page.getByText('Rent 196')).toBeInViewport();
   await expect(page.getByLabel('Search history')).toBeFocused();
+});
+
+test('editing an entry keeps the scroll offset', async ({ page }) => {
+  await openHistory(page);
+  await scrollList(page);
+  await page.getByRole('button', { name: 'Options for' }).nth(7).tap();
+  await page.getByRole('button', { name: 'Delete' }).tap();
+  await expect(page.getByText('200 calculations in Kitchen')).toBeVisible();
+  await expect(getNewestCard(page)).not.toBeInViewport();
 });

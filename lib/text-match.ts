@@ -4,6 +4,9 @@ export type TextRange = { start: number; end: number };
 /** Maps text to the form in which it is compared. The length of the output may differ from the input's. */
 export type TextFolder = (text: string) => string;
 
+// One identity for the common case, so that text without a match is not rendered again.
+const NO_RANGES: TextRange[] = [];
+
 const PRINTABLE_ASCII = /^[ -~]*$/;
 
 /** Removes the differences of case, accents, typographic quotes and kinds of white space. */
@@ -40,7 +43,7 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
 
 /** Returns the sorted, disjoint ranges of `text` whose folded form is one of the non-empty, folded `terms`. */
 export function findMatchRanges(text: string, terms: string[], fold: TextFolder): TextRange[] {
-  if (terms.length === 0) return [];
+  if (terms.length === 0) return NO_RANGES;
   const foldedText = fold(text);
   const foldedRanges: TextRange[] = [];
   for (const term of terms) {
@@ -48,7 +51,7 @@ export function findMatchRanges(text: string, terms: string[], fold: TextFolder)
       foldedRanges.push({ start, end: start + term.length });
     }
   }
-  if (foldedRanges.length === 0) return [];
+  if (foldedRanges.length === 0) return NO_RANGES;
   const sourceRanges = getSourceRanges(text, fold);
   return mergeRanges(
     foldedRanges.map(({ start, end }) => ({

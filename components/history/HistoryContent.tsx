@@ -70,7 +70,7 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
       <HistoryList
         entries={matches}
         query={query}
-        operator={operator}
+        filterKey={`${operator} ${listedSearchText}`}
         emptyState={<EmptyHistory onClearFilter={clearFilter} onClose={onClose} />}
         onInsert={insertResult}
         onOpenMenu={openEntryMenu}

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { GUTTER, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { formatDay, formatTime } from '@/lib/history/format-timestamp';
-import type { HistoryEntry, HistoryOperator } from '@/lib/history/history-entry';
+import type { HistoryEntry } from '@/lib/history/history-entry';
 import { createHistoryRows, type HistoryRow } from '@/lib/history/history-rows';
 import type { SearchQuery } from '@/lib/history/search-query';
 import { HistoryCard } from './HistoryCard';
@@ -24,8 +24,8 @@ type RowProps = {
 type Props = RowProps & {
   /** Ordered oldest first. */
   entries: HistoryEntry[];
-  /** A change of `operator` or `query` scrolls to the top. */
-  operator: HistoryOperator | null;
+  /** A change scrolls to the top. An edit of `entries` alone keeps the scroll offset. */
+  filterKey: string;
   emptyState: ReactElement;
 };
 
@@ -42,7 +42,7 @@ function useForegroundTime(): number {
 export function HistoryList({
   entries,
   query,
-  operator,
+  filterKey,
   emptyState,
   onInsert,
   onOpenMenu,
@@ -52,7 +52,7 @@ export function HistoryList({
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, operator]);
+  }, [filterKey]);
 
   function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
     if (row.type === 'entry') {

@@ -3,9 +3,9 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { FIXED_COLORS } from '@/constants/palette';
 import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
-import { parseKeySequence } from '@/dev/key-sequence';
 import { createSampleEntries, createSessionRecords } from '@/dev/sample-data/sessions';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import { pressControl, typeKeys } from '../support/keypad';
 import { advanceTime, renderApp } from '../support/render-app';
 
 const ENTRIES = [
@@ -14,7 +14,6 @@ const ENTRIES = [
   { expression: '100÷3' },
 ];
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const search = (text) => fireEvent.changeText(screen.getByLabelText('Search history'), text);
 
 /** Returns the `expression = result` of each rendered card, from the top. */
@@ -24,13 +23,8 @@ function getListedCalculations() {
     .map((button) => button.props.accessibilityLabel.replace('Options for ', ''));
 }
 
-function typeKeys(sequence) {
-  for (const keyId of parseKeySequence(sequence))
-    fireEvent(screen.getByTestId(`key-${keyId}`), 'accessibilityTap');
-}
-
 async function openHistory() {
-  pressButton('History');
+  await pressControl('History');
   await advanceTime(1000);
 }
 
@@ -47,9 +41,9 @@ async function renderHistory(entries = ENTRIES, options = {}) {
   return app;
 }
 
-function selectEntryAction(expression, title) {
+async function selectEntryAction(expression, title) {
   fireEvent(screen.getByLabelText(new RegExp(`^${expression} = `)), 'longPress');
-  pressButton(title);
+  await pressControl(title);
 }
 
 test('acceptance check 6: History limit', async () => {
@@ -59,7 +53,7 @@ test('acceptance check 6: History limit', async () => {
     { expression: '33+33', comment: 'next oldest' },
     ...createSampleEntries(997),
   ]);
-  typeKeys('6×7=');
+  await typeKeys('6×7=');
   await app.relaunch();
   await openHistory();
 
@@ -92,7 +86,7 @@ describe('list', () => {
 
   test('warns and saves nothing when all 1,000 entries are pinned', async () => {
     await renderCalculator(createSampleEntries(1000).map((entry) => ({ ...entry, pinned: true })));
-    typeKeys('0.25×7=');
+    await typeKeys('0.25×7=');
     await advanceTime(1000);
     expect(screen.getByTestId('toast')).toHaveTextContent(/All 1,000 history entries are pinned/);
     await openHistory();
@@ -110,9 +104,9 @@ describe('list', () => {
 
   test('a tap inserts the result with all its digits and closes the sheet', async () => {
     await renderHistory();
-    pressButton(/^100 ÷ 3 = /);
+    await pressControl(/^100 ÷ 3 = /);
     await advanceTime(TRANSITION_DURATION_MS);
-    typeKeys('×3=');
+    await typeKeys('×3=');
     expect(screen.getByTestId('display-value')).toHaveTextContent('100');
   });
 
@@ -136,7 +130,7 @@ describe('search', () => {
   test('an operator chip combines with the search', async () => {
     await renderHistory();
     search('e');
-    fireEvent.press(screen.getByRole('radio', { name: 'Multiplication' }));
+    await pressControl('Multiplication', 'radio');
     expect(getListedCalculations()).toEqual(['42 × 18.75 = 787.5']);
   });
 
@@ -144,7 +138,7 @@ describe('search', () => {
     await renderHistory();
     search('paint');
     expect(screen.getByText('No matches')).toBeOnTheScreen();
-    pressButton('Show all history');
+    await pressControl('Show all history');
     expect(getListedCalculations()).toHaveLength(3);
   });
 });
@@ -152,18 +146,18 @@ describe('search', () => {
 describe('entry menu', () => {
   test('Pin moves the entry to the pinned section, and Unpin moves it back', async () => {
     await renderHistory();
-    selectEntryAction('42 × 18.75', 'Pin');
+    await selectEntryAction('42 × 18.75', 'Pin');
     expect(screen.getByRole('heading', { name: 'Pinned' })).toBeOnTheScreen();
     expect(getListedCalculations()[0]).toBe('42 × 18.75 = 787.5');
-    selectEntryAction('42 × 18.75', 'Unpin');
+    await selectEntryAction('42 × 18.75', 'Unpin');
     expect(getListedCalculations()[1]).toBe('42 × 18.75 = 787.5');
   });
 
   test('a comment is kept across a relaunch', async () => {
     const app = await renderHistory();
-    selectEntryAction('100 ÷ 3', 'Comment');
+    await selectEntryAction('100 ÷ 3', 'Comment');
     fireEvent.changeText(screen.getByLabelText('Comment text'), ' Split three ways ');
-    pressButton('Save');
+    await pressControl('Save');
     await app.relaunch();
     await openHistory();
     expect(screen.getByText('Split three ways')).toBeOnTheScreen();
@@ -171,7 +165,7 @@ describe('entry menu', () => {
 
   test('a comment over 500 characters cannot be saved', async () => {
     await renderHistory();
-    selectEntryAction('100 ÷ 3', 'Comment');
+    await selectEntryAction('100 ÷ 3', 'Comment');
     fireEvent.changeText(screen.getByLabelText('Comment text'), 'a'.repeat(501));
     expect(screen.getByText('Too long: 501 / 500')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -179,23 +173,22 @@ describe('entry menu', () => {
 
   test('Copy puts the ungrouped result on the clipboard', async () => {
     const { services } = await renderHistory();
-    pressButton('Options for 1,200 + 34.5 = 1,234.5');
-    pressButton('Copy');
-    await advanceTime();
+    await pressControl('Options for 1,200 + 34.5 = 1,234.5');
+    await pressControl('Copy');
     expect(services.clipboard.text).toBe('1234.5');
   });
 
   test('Edit expression loads the expression into the calculator', async () => {
     await renderHistory();
-    selectEntryAction('100 ÷ 3', 'Edit expression');
+    await selectEntryAction('100 ÷ 3', 'Edit expression');
     await advanceTime(TRANSITION_DURATION_MS);
-    typeKeys('<4=');
+    await typeKeys('<4=');
     expect(screen.getByTestId('display-value')).toHaveTextContent('25');
   });
 
   test('Delete removes only that entry', async () => {
     await renderHistory();
-    selectEntryAction('100 ÷ 3', 'Delete');
+    await selectEntryAction('100 ÷ 3', 'Delete');
     expect(getListedCalculations()).toEqual(['42 × 18.75 = 787.5', '1,200 + 34.5 = 1,234.5']);
   });
 });
@@ -203,18 +196,18 @@ describe('entry menu', () => {
 describe('history menu', () => {
   test('Clear history keeps pinned entries', async () => {
     await renderHistory([{ expression: '1+1', pinned: true }, ...ENTRIES]);
-    pressButton('History options');
-    pressButton(/^Clear history/);
+    await pressControl('History options');
+    await pressControl(/^Clear history/);
     expect(screen.getByText(/deletes 3 calculations from Kitchen/)).toBeOnTheScreen();
-    pressButton('Clear');
+    await pressControl('Clear');
     expect(getListedCalculations()).toEqual(['1 + 1 = 2']);
   });
 
   test('canceling Clear history deletes nothing', async () => {
     await renderHistory();
-    pressButton('History options');
-    pressButton(/^Clear history/);
-    pressButton('Cancel');
+    await pressControl('History options');
+    await pressControl(/^Clear history/);
+    await pressControl('Cancel');
     expect(getListedCalculations()).toHaveLength(3);
   });
 
@@ -224,8 +217,8 @@ describe('history menu', () => {
   ])('%s shares %s during a search', async (title, name, expressions) => {
     const { services } = await renderHistory();
     search('tile');
-    pressButton('History options');
-    pressButton(title);
+    await pressControl('History options');
+    await pressControl(title);
     const [file] = services.files.sharedFiles;
     expect(file).toMatchObject({ name, type: 'csv' });
     expect(file.text.split('\r\n').map((row) => row.split(',')[1])).toEqual(['Expression', ...expressions]);

@@ -4,6 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { createTemplates } from '@/dev/sample-data/templates';
 import { MAX_TEMPLATE_COUNT } from '@/lib/templates/template';
+import { pressControl } from '../support/keypad';
 import { advanceTime, renderApp } from '../support/render-app';
 
 const TAX = { name: 'Tax', formula: '{price}*(1+{rate}/100)' };
@@ -17,11 +18,6 @@ const getListedNames = () =>
     .queryAllByLabelText(/^Fill in /)
     .map((card) => card.props.accessibilityLabel.replace('Fill in ', ''));
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 function renderTemplates(url, samples = [TAX], options = {}) {
   return renderApp({ url, isPremium: true, records: { templates: createTemplates(samples) }, ...options });
 }
@@ -30,20 +26,20 @@ function renderTemplates(url, samples = [TAX], options = {}) {
 async function fillSteps(textsByName) {
   for (const [name, text] of Object.entries(textsByName)) {
     typeText(name, text);
-    await pressButton(/^(Next|Calculate)$/);
+    await pressControl(/^(Next|Calculate)$/);
   }
 }
 
 async function relaunchToHistory(app) {
   await app.relaunch('/');
-  await pressButton('History');
+  await pressControl('History');
   await advanceTime(1000);
 }
 
 test('acceptance check 11: Template fill', async () => {
   const app = await renderTemplates('/');
-  await pressButton('Templates');
-  await pressButton('Fill in Tax');
+  await pressControl('Templates');
+  await pressControl('Fill in Tax');
   await fillSteps({ price: '100', rate: '8' });
   expect(getResult()).toHaveTextContent('108');
 
@@ -57,20 +53,20 @@ describe('access', () => {
     async (url) => {
       const app = await renderTemplates(url, [TAX], { isPremium: false });
       expect(screen.queryByText('Tax')).toBeNull();
-      await pressButton('See Premium');
+      await pressControl('See Premium');
       expect(app.getPathname()).toBe('/upgrade');
     },
   );
 
   test('a link to a deleted template leads to the list', async () => {
     await renderTemplates('/templates/deleted/fill');
-    await pressButton('Show all templates');
+    await pressControl('Show all templates');
     expect(getListedNames()).toEqual(['Tax']);
   });
 
   test('a stored formula that does not parse leads to the editor', async () => {
     await renderTemplates(FILL_URL, [{ name: 'Restored', formula: '{a}+' }]);
-    await pressButton('Edit formula');
+    await pressControl('Edit formula');
     expect(screen.getByLabelText('Formula')).toHaveDisplayValue('{a}+');
   });
 });
@@ -78,31 +74,31 @@ describe('access', () => {
 describe('list', () => {
   test('a starter becomes a template that gives money', async () => {
     await renderTemplates('/templates', []);
-    await pressButton(/^Sales tax/);
-    await pressButton('Fill in Sales tax');
+    await pressControl(/^Sales tax/);
+    await pressControl('Fill in Sales tax');
     await fillSteps({ price: '19.99', rate: '8.875' });
     expect(getResult()).toHaveTextContent('21.76');
   });
 
   test('Duplicate adds a copy', async () => {
     await renderTemplates('/templates');
-    await pressButton('Options for Tax');
-    await pressButton('Duplicate');
+    await pressControl('Options for Tax');
+    await pressControl('Duplicate');
     expect(getListedNames()).toEqual(['Tax copy', 'Tax']);
   });
 
   test('Delete asks first', async () => {
     await renderTemplates('/templates');
-    await pressButton('Options for Tax');
-    await pressButton('Delete');
+    await pressControl('Options for Tax');
+    await pressControl('Delete');
     expect(screen.getByText('Delete “Tax”?')).toBeOnTheScreen();
-    await pressButton('Delete');
+    await pressControl('Delete');
     expect(screen.getByText('No templates yet')).toBeOnTheScreen();
   });
 
   test('the limit is named instead of opening the editor', async () => {
     const app = await renderTemplates('/templates', Array(MAX_TEMPLATE_COUNT).fill(TAX));
-    await pressButton('New template');
+    await pressControl('New template');
     expect(screen.getByTestId('toast')).toHaveTextContent(/up to 100 templates/);
     expect(app.getPathname()).toBe('/templates');
   });
@@ -111,10 +107,10 @@ describe('list', () => {
 describe('editor', () => {
   test('a new template is listed and survives a relaunch', async () => {
     const app = await renderTemplates('/templates');
-    await pressButton('New template');
+    await pressControl('New template');
     typeText('Name', ' Half ');
     typeText('Formula', '{amount} / 2');
-    await pressButton('Save template');
+    await pressControl('Save template');
     expect(getListedNames()).toEqual(['Half', 'Tax']);
     await app.relaunch();
     expect(screen.getByText('{amount} ÷ 2')).toBeOnTheScreen();
@@ -122,9 +118,9 @@ describe('editor', () => {
 
   test('an edit of the rounding applies to the next result', async () => {
     await renderTemplates(FILL_URL);
-    await pressButton('Edit template');
+    await pressControl('Edit template');
     fireEvent.press(screen.getByRole('switch'));
-    await pressButton('Save');
+    await pressControl('Save');
     await fillSteps({ price: '100', rate: '8' });
     expect(getResult()).toHaveTextContent('108.00');
   });
@@ -138,7 +134,7 @@ describe('editor', () => {
 
   test('an empty template is not saved', async () => {
     const app = await renderTemplates('/templates/new');
-    await pressButton('Save template');
+    await pressControl('Save template');
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
     expect(screen.getByText('Enter a formula.')).toBeOnTheScreen();
     expect(app.getPathname()).toBe('/templates/new');
@@ -150,14 +146,14 @@ describe('editor', () => {
     fireEvent(screen.getByLabelText('Formula'), 'selectionChange', {
       nativeEvent: { selection: { start: 6, end: 6 } },
     });
-    await pressButton('Insert side');
-    await pressButton('Percent');
+    await pressControl('Insert side');
+    await pressControl('Percent');
     expect(screen.getByLabelText('Formula')).toHaveDisplayValue('{side}{side}%+1');
   });
 
   test('leaving without changes asks nothing', async () => {
     const app = await renderTemplates(EDIT_URL);
-    await pressButton('Back');
+    await pressControl('Back');
     expect(app.getPathname()).toBe('/');
   });
 
@@ -165,17 +161,17 @@ describe('editor', () => {
     await renderTemplates(EDIT_URL);
     typeText('Name', 'VAT');
     act(() => router.back());
-    await pressButton('Keep editing');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('VAT');
   });
 
   test('Discard leaves the template unchanged', async () => {
     await renderTemplates('/templates');
-    await pressButton('Options for Tax');
-    await pressButton('Edit');
+    await pressControl('Options for Tax');
+    await pressControl('Edit');
     typeText('Name', 'VAT');
-    await pressButton('Back');
-    await pressButton('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
     expect(getListedNames()).toEqual(['Tax']);
   });
 });
@@ -199,9 +195,9 @@ describe('fill', () => {
     await renderTemplates(FILL_URL);
     await fillSteps({ price: '100' });
     typeText('rate', '8');
-    await pressButton('Back one step');
+    await pressControl('Back one step');
     expect(screen.getByLabelText('price')).toHaveDisplayValue('100');
-    await pressButton('Next');
+    await pressControl('Next');
     expect(screen.getByLabelText('rate')).toHaveDisplayValue('8');
   });
 
@@ -227,8 +223,8 @@ describe('fill', () => {
   test('binds a negative number as one value', async () => {
     await renderTemplates(FILL_URL, [{ name: 'Square', formula: '{side}^2' }]);
     typeText('side', '3');
-    await pressButton('Change the sign of side');
-    await pressButton('Calculate');
+    await pressControl('Change the sign of side');
+    await pressControl('Calculate');
     expect(screen.getByText('(−3)^2')).toBeOnTheScreen();
     expect(getResult()).toHaveTextContent('9');
   });
@@ -253,18 +249,18 @@ describe('fill', () => {
   test('Fill again returns to the first step', async () => {
     await renderTemplates(FILL_URL);
     await fillSteps({ price: '100', rate: '8' });
-    await pressButton('Fill again');
+    await pressControl('Fill again');
     expect(screen.getByText('Step 1 of 2')).toBeOnTheScreen();
   });
 
   test('a result goes to the calculator and from there into a field', async () => {
     await renderTemplates(FILL_URL);
     await fillSteps({ price: '100', rate: '8' });
-    await pressButton('Send to calculator');
+    await pressControl('Send to calculator');
     expect(screen.getByTestId('display-value')).toHaveTextContent('108');
-    await pressButton('Templates');
-    await pressButton('Fill in Tax');
-    await pressButton('Use 108 from the calculator');
+    await pressControl('Templates');
+    await pressControl('Fill in Tax');
+    await pressControl('Use 108 from the calculator');
     expect(screen.getByLabelText('price')).toHaveDisplayValue('108');
   });
 });
