@@ -55,6 +55,9 @@ export const scenes: Scene[] = [
     courses: [{ ...COURSES[0], credits: '400' }],
     priorGpa: '8',
   }),
+  createScene('gpa-grades', 'gpa', { courses: COURSES }, (page) =>
+    page.getByRole('button', { name: /^Course 1 grade/ }).tap(),
+  ),
   createScene('bmi', 'bmi-bmr'),
   createScene(
     'bmi-gauge',

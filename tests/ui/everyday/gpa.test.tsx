@@ -33,7 +33,7 @@ test('removes the chosen course', async () => {
 test('shows a dash when the only course is withdrawn', async () => {
   await renderTool('gpa', { courses: [BIOLOGY] });
   pressButton('Course 1 grade: C');
-  selectOption('W, Withdrawn, not counted');
+  selectOption('W, Withdrawn');
 
   expect(getHeadline()).toHaveTextContent('—');
   expect(screen.getByText('Add a course with a grade that counts.')).toBeOnTheScreen();

@@ -19,6 +19,12 @@ test.each([
   expect(screen.getByText(sentence)).toBeOnTheScreen();
 });
 
+test('rounds a quotient but not the typed numbers', async () => {
+  await renderTool('percentage', { mode: 'find-percent', part: '12345678.91', whole: '37037036.73' });
+
+  expect(screen.getByText('12,345,678.91 is 33.33333% of 37,037,036.73.')).toBeOnTheScreen();
+});
+
 test('explains a change from zero', async () => {
   await renderTool('percentage');
   selectOption('Change');

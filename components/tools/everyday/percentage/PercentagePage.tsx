@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
-import { MAX_DECIMAL_PLACES } from '@/constants/limits';
+import { MAX_DECIMAL_PLACES, VISIBLE_DIGIT_COUNT } from '@/constants/limits';
 import { Decimal } from '@/lib/decimal';
 import { roundForDisplay } from '@/lib/number-format/format-number';
 import { defineToolForm } from '@/lib/tools/form/form-definition';
@@ -36,16 +36,20 @@ const PERCENTAGE_FORM = defineToolForm({
   }),
 });
 
+const QUOTIENT_DIGIT_COUNT = 7;
 const FIELD_COMPONENTS = { number: NumberField, money: MoneyField, percent: PercentField };
 const GROUP_OPTIONS = MODE_GROUPS.map((group) => ({ value: group, label: group.label }));
 
 function useValueFormatters(): Record<ValueKind, (value: string | null | undefined) => string> {
-  const { formatMoney } = useFormatters();
+  const { formatDecimal, formatMoney } = useFormatters();
   const currencyDigits = useCurrency().digits;
-  const formatPercentDigits = useReadableFormat(6);
+  const formatQuotient = useReadableFormat(QUOTIENT_DIGIT_COUNT);
+  // A value that fits the display is exact, so the sentence repeats what was typed.
+  const formatValue = (value: string | null | undefined): string =>
+    new Decimal(value ?? 0).precision() > VISIBLE_DIGIT_COUNT ? formatQuotient(value) : formatDecimal(value);
   return {
-    number: useReadableFormat(12),
-    percent: (value) => (value ? `${formatPercentDigits(value)}%` : NO_VALUE),
+    number: formatValue,
+    percent: (value) => (value ? `${formatValue(value)}%` : NO_VALUE),
     // A unit cost such as 0.125 keeps its digits.
     money: (value) => {
       const decimalPlaces = Math.min(MAX_DECIMAL_PLACES, new Decimal(value ?? 0).decimalPlaces());
