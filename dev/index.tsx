@@ -5,6 +5,7 @@ import { AppRoot } from '@/components/app/AppRoot';
 import { createDeviceServices } from '@/services/device-services';
 import { registerBillingControls } from './billing-controls';
 import { createFakeBilling } from './fakes/fake-billing';
+import { applyPreviewFontScale } from './preview/preview-font-scale';
 import { createPreviewServices } from './preview/preview-services';
 
 const deviceServices = createDeviceServices();
@@ -16,5 +17,7 @@ const services = {
   billing,
   ...(Platform.OS === 'web' ? createPreviewServices() : {}),
 };
+
+if (Platform.OS === 'web') applyPreviewFontScale();
 
 registerRootComponent(() => <AppRoot services={services} />);

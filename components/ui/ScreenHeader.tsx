@@ -44,6 +44,7 @@ export function ScreenHeader({
             role="heading"
             variant="heading"
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             style={styles.title}
           >
@@ -73,12 +74,12 @@ const useStyles = createStyleHook((palette) => ({
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
+    gap: SPACE.xs,
     paddingHorizontal: GUTTER,
     paddingVertical: SPACE.sm,
   },
   titleBlock: { flex: 1, alignItems: 'center' },
-  titleRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  titleRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: RADIUS.full, backgroundColor: palette.accent },
   action: { minWidth: MIN_TARGET_SIZE },

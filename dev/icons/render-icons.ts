@@ -1,4 +1,4 @@
-// Renders icon.svg to assets/images. Run with `npx playwright test --config dev/icons`.
+// Renders icon.svg to assets/images. Run with `npm run icons`.
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from '@playwright/test';

@@ -1,5 +1,5 @@
 // Writes constants/licenses.json from the dependencies and the source maps of the iOS and Android bundles.
-// Usage: node dev/licenses/generate.mjs
+// Usage: npm run licenses
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';

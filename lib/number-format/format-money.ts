@@ -1,5 +1,5 @@
 import { Decimal, type DecimalValue } from '@/lib/decimal';
-import { formatNumber } from './format-number';
+import { formatNumber, localizeNumber } from './format-number';
 import { normalizeNumericText } from './normalize-text';
 import { MINUS_SIGN, NO_BREAK_SPACE, type NumberFormat } from './number-format';
 
@@ -70,7 +70,7 @@ export function formatAbbreviatedMoney(
   const number =
     suffixIndex < COMPACT_SUFFIXES.length
       ? formatNumber(rounded.div(1000 ** suffixIndex), numberFormat) + COMPACT_SUFFIXES[suffixIndex]
-      : formatNumber(rounded, numberFormat);
+      : localizeNumber(rounded.toExponential().replace('+', ''), numberFormat);
   return addSymbol(number, currency);
 }
 

@@ -1,4 +1,4 @@
-// When one of these fails, run `node dev/licenses/generate.mjs`.
+// When one of these fails, run `npm run licenses`.
 import licenses from '@/constants/licenses.json';
 import lockfile from '@/package-lock.json';
 import manifest from '@/package.json';

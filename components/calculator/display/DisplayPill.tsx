@@ -5,10 +5,15 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { FIXED_COLORS } from '@/constants/palette';
 import { MAX_FIXED_FONT_SCALE, RADIUS, SPACE } from '@/constants/tokens';
 
-type Props = Omit<TouchableProps, 'children'> & { label: string; leading?: ReactNode; trailing?: ReactNode };
+type Props = Omit<TouchableProps, 'children'> & {
+  label: string;
+  isNumeric?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
 
 /** A button in the display's top row. It looks 32 points tall inside a 44-point target. */
-export function DisplayPill({ label, leading, trailing, style, ...props }: Props): ReactNode {
+export function DisplayPill({ label, isNumeric, leading, trailing, style, ...props }: Props): ReactNode {
   return (
     <Touchable style={[styles.target, style]} {...props}>
       <View style={styles.pill}>
@@ -16,6 +21,7 @@ export function DisplayPill({ label, leading, trailing, style, ...props }: Props
         <AppText
           variant="control"
           color="onGradient"
+          isNumeric={isNumeric}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.label}

@@ -13,6 +13,7 @@ function CountdownChip({ timer }: { timer: Timer }): ReactNode {
     <DisplayPill
       testID="timer-chip"
       label={formatClock(remainingSeconds)}
+      isNumeric
       accessibilityLabel={`Egg timer, ${isPaused ? 'paused, ' : ''}${formatSpokenDuration(remainingSeconds)} left`}
       leading={<Icon name={isPaused ? 'pause' : 'egg'} size={14} color="onGradient" />}
       onPress={() => router.navigate({ pathname: '/tools', params: { tool: 'egg-timer' } })}
