@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: 'benchmarks/preview',
+  testMatch: '*.benchmark.ts',
+  workers: 1,
+  timeout: 600_000,
+  reporter: 'dot',
+});
