@@ -12,6 +12,8 @@ import { createHistoryRows, type HistoryRow } from '@/lib/history/history-rows';
 import type { SearchQuery } from '@/lib/history/search-query';
 import { HistoryCard } from './HistoryCard';
 
+// Only the top of the list is visible when the sheet starts to slide in.
+const INITIAL_ROW_COUNT = 4;
 const BATCH_ROW_COUNT = 8;
 const RENDERED_VIEWPORT_COUNT = 3;
 
@@ -73,7 +75,7 @@ export function HistoryList({
       testID="history-list"
       data={createHistoryRows(entries)}
       renderItem={renderRow}
-      initialNumToRender={BATCH_ROW_COUNT}
+      initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
       windowSize={RENDERED_VIEWPORT_COUNT}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,8 +27,6 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
   const isAnimationEnabled = useIsAnimationEnabled();
   const sheetRef = useRef<BottomSheet>(null);
   const [isClosing, setIsClosing] = useState(false);
-  // The sheet starts to slide in before its content is rendered.
-  const isContentShown = useDeferredValue(true, false);
 
   function closeSheet(): void {
     Keyboard.dismiss();
@@ -78,7 +76,7 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
       >
         <View style={styles.panel}>
           <View testID="history-handle" style={styles.handle} />
-          {isContentShown && <HistoryContent onClose={closeSheet} />}
+          <HistoryContent onClose={closeSheet} />
         </View>
       </BottomSheet>
     </View>
