@@ -43,7 +43,7 @@ export const scenes: Scene[] = [
     records,
     prepare: (page) => tapKeys(page, '=').then(() => tapButton('Undo')(page)),
   },
-  { name: 'calculator-clipboard-menu', records, prepare: tapButton(/^Result/) },
+  { name: 'calculator-clipboard-menu', records, prepare: (page) => page.getByTestId('display-value').tap() },
   { name: 'calculator-memory', records, prepare: tapButton(/^Memory:/) },
   {
     name: 'calculator-clear-slots',

@@ -5,6 +5,7 @@ import { completeExpression } from '@/lib/expression/complete-expression';
 import { evaluateExpression } from '@/lib/expression/evaluate';
 import { EXPRESSION_ERROR_MESSAGES } from '@/lib/expression/expression-error';
 import { countSignificantDigits, toOperandText, toValueText } from '@/lib/expression/tokenize';
+import { formatLimit } from '@/lib/number-format/format-number';
 import {
   ERROR_VALUE,
   INITIAL_CALCULATOR_STATE,
@@ -28,7 +29,7 @@ import { pressEquals } from './equals';
 
 const OPERATORS_BY_KEY = { add: '+', subtract: '−', multiply: '×', divide: '÷' } as const;
 
-export const EXPRESSION_TOO_LONG_MESSAGE = `A calculation can have up to ${MAX_EXPRESSION_LENGTH.toLocaleString('en-US')} characters.`;
+export const EXPRESSION_TOO_LONG_MESSAGE = `A calculation can have up to ${formatLimit(MAX_EXPRESSION_LENGTH)} characters.`;
 
 /** Returns the value of the part of `completedExpression` that precedes its first error. */
 function getLiveValue(completedExpression: string): string {

@@ -1,6 +1,6 @@
 import { VISIBLE_DIGIT_COUNT } from '@/constants/limits';
 import { Decimal, type DecimalValue } from '@/lib/decimal';
-import { MINUS_SIGN, type NumberFormat } from './number-format';
+import { MINUS_SIGN, NUMBER_FORMATS, type NumberFormat } from './number-format';
 
 const MAX_POSITIONAL_MAGNITUDE = new Decimal('1e15');
 const MIN_POSITIONAL_MAGNITUDE = new Decimal('1e-7');
@@ -31,6 +31,11 @@ export function localizeNumber(text: string, format: NumberFormat): string {
   const end = suffixIndex === -1 ? text.length : suffixIndex;
   const suffix = text.slice(end).replaceAll('.', format.decimalSeparator).replace('-', MINUS_SIGN);
   return (start === 1 ? MINUS_SIGN : '') + groupDigits(text.slice(start, end), format) + suffix;
+}
+
+/** Formats a fixed limit for an English sentence. Unlike `toLocaleString`, it does not initialize Intl. */
+export function formatLimit(limit: number): string {
+  return localizeNumber(String(limit), NUMBER_FORMATS['comma-period']);
 }
 
 function groupDigits(digits: string, { groupSeparator, secondaryGroupSize }: NumberFormat): string {

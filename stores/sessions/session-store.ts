@@ -8,6 +8,7 @@ import {
   type HistoryChange,
 } from '@/lib/history/history-change';
 import { getOperators, type HistoryEntry } from '@/lib/history/history-entry';
+import { formatLimit } from '@/lib/number-format/format-number';
 import { EMPTY_JOURNAL, type Journal } from '@/lib/sessions/journal-pages';
 import { getSessionKey, type Session } from '@/lib/sessions/session';
 import { ACTION_LABELS, applyStep, revertStep, type ActionKind, type UndoStep } from '@/lib/undo/undo-step';
@@ -15,7 +16,7 @@ import type { Repository } from '../persistence/repository';
 import type { ToastStore } from '../toast-store';
 import { openJournalStorage, type JournalStorage } from './journal-storage';
 
-const HISTORY_FULL_MESSAGE = `All ${MAX_HISTORY_ENTRY_COUNT.toLocaleString('en-US')} history entries are pinned, so this one wasn’t saved. Unpin some to make room.`;
+const HISTORY_FULL_MESSAGE = `All ${formatLimit(MAX_HISTORY_ENTRY_COUNT)} history entries are pinned, so this one wasn’t saved. Unpin some to make room.`;
 
 export type SessionDependencies = { repository: Repository; toasts: ToastStore; createId: () => string };
 

@@ -3,19 +3,15 @@ import { ActionMenu } from '@/components/ui/ActionMenu';
 import { useCopyText } from '@/context/clipboard';
 import { useLocale } from '@/context/locale';
 import { useServices } from '@/context/services';
+import { useActiveSession } from '@/context/sessions';
 import { useSetting } from '@/context/settings';
 import { useStores } from '@/context/stores';
-import { ERROR_VALUE, type CalculatorState } from '@/lib/calculator/calculator-state';
+import { ERROR_VALUE } from '@/lib/calculator/calculator-state';
 import { formatDisplayValue, formatDisplayValueForCopy } from '@/lib/calculator/format-display-value';
 import { formatExpressionForCopy } from '@/lib/expression/format-expression';
 
-export function ClipboardMenu({
-  state,
-  onClose,
-}: {
-  state: CalculatorState;
-  onClose: () => void;
-}): ReactNode {
+export function ClipboardMenu({ onClose }: { onClose: () => void }): ReactNode {
+  const state = useActiveSession(({ session }) => session.calculator);
   const { clipboard } = useServices();
   const { calculator, toasts } = useStores();
   const { numberFormat } = useLocale();

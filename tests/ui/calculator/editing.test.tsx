@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getDisplayValue, pressControl, typeKeys } from '../../support/keypad';
 import { renderApp } from '../../support/render-app';
 
-const openClipboardMenu = () => fireEvent(screen.getByRole('button', { name: /^Result/ }), 'longPress');
+const openClipboardMenu = () => fireEvent(screen.getByHintText('Opens copy and paste'), 'longPress');
 
 async function pasteText({ services }, text) {
   services.clipboard.text = text;
