@@ -1,10 +1,12 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Appearance, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { DEFAULT_THEMES, THEMES, type Theme } from '@/constants/themes';
 import { PaletteContext } from './palette';
 import { useIsPremium } from './premium';
+import { useServices } from './services';
 import { useSetting } from './settings';
 
 /** A premium theme stays stored after a downgrade; the app follows the system until premium returns. */
@@ -16,24 +18,26 @@ export function useActiveTheme(): { theme: Theme; isFollowingSystem: boolean } {
   return { theme: selectedTheme ?? DEFAULT_THEMES[systemScheme], isFollowingSystem: !selectedTheme };
 }
 
-/** Provides the active theme's palette and applies it to the status bar, the root view and native controls. */
+/** Provides the active theme's palette and applies it to the system bars, the root view and native controls. */
 export function ActivePaletteProvider({ children }: PropsWithChildren): ReactNode {
   const { theme, isFollowingSystem } = useActiveTheme();
   const { palette } = theme;
-  const nativeScheme = isFollowingSystem ? 'unspecified' : palette.scheme;
+  const { systemUi } = useServices();
+  const nativeScheme = isFollowingSystem ? null : palette.scheme;
+  const barContentStyle = palette.scheme === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     void setBackgroundColorAsync(palette.background);
   }, [palette.background]);
 
   useEffect(() => {
-    // Date pickers, share sheets and the iOS keyboard follow this override. react-native-web omits the method.
-    Appearance.setColorScheme?.(nativeScheme);
-  }, [nativeScheme]);
+    systemUi.setColorScheme(nativeScheme);
+  }, [systemUi, nativeScheme]);
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={barContentStyle} />
+      <NavigationBar style={barContentStyle} />
       {children}
     </PaletteContext>
   );

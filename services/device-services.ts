@@ -9,12 +9,14 @@ import { deviceNotifications } from './notifications';
 import { deviceRandomSource } from './random';
 import type { Services } from './services';
 import { deviceStorage } from './storage';
+import { deviceSystemUi } from './system-ui';
 
 export function createDeviceServices(): Services {
   return {
     storage: deviceStorage,
     billing: createBilling(storeBillingModule),
     haptics: deviceHaptics,
+    systemUi: deviceSystemUi,
     clipboard: deviceClipboard,
     random: deviceRandomSource,
     locale: deviceLocaleSource,

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const FILE_TYPES = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
@@ -8,7 +9,8 @@ const FILE_TYPES = {
 
 export type OutgoingFile = { name: string; type: keyof typeof FILE_TYPES; text: string };
 
-export type IncomingFile = { byteCount: number; readText(): Promise<string> };
+/** `release` removes the copy that the picker made, if it made one. */
+export type IncomingFile = { byteCount: number; readText(): Promise<string>; release(): void };
 
 export type Files = {
   /** Opens the share sheet. `file.name` includes the extension and no path separator. */
@@ -48,7 +50,13 @@ export const deviceFiles: Files = {
   async pickFile() {
     // Mail and chat apps often label JSON as text or binary data, so a type filter would hide valid backups.
     const { result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-    return file && { byteCount: file.size, readText: () => file.text() };
+    if (!file) return null;
+    return {
+      byteCount: file.size,
+      readText: () => file.text(),
+      // iOS returns a temporary copy; Android returns the user's original.
+      release: () => (Platform.OS === 'ios' ? removeIfPresent(file) : undefined),
+    };
   },
   writeStagedBackup: async (text) => writeText(getStagedFile(), text),
   async readStagedBackup() {

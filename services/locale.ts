@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 export type DeviceLocale = {
   languageTag: string;
@@ -7,6 +7,7 @@ export type DeviceLocale = {
   groupSeparator: string | null;
   currencyCode: string;
   measurementSystem: 'metric' | 'imperial';
+  uses24HourClock: boolean;
 };
 
 export type LocaleSource = { getLocale(): DeviceLocale };
@@ -21,6 +22,7 @@ export const deviceLocaleSource: LocaleSource = {
       groupSeparator: locale.digitGroupingSeparator,
       currencyCode: locale.currencyCode ?? 'USD',
       measurementSystem: locale.measurementSystem === 'metric' ? 'metric' : 'imperial',
+      uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
     };
   },
 };

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HistorySheet } from '@/components/history/HistorySheet';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useBackHandler } from '@/components/ui/use-back-handler';
 import { GUTTER, MIN_TARGET_SIZE } from '@/constants/tokens';
 import { getScreenLayout } from '@/lib/calculator/screen-layout';
 import { CalculatorHeader } from './CalculatorHeader';
@@ -20,7 +19,7 @@ export function CalculatorScreen(): ReactNode {
   useSessionPreload();
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isHistoryOpen} style={styles.fill}>
+      <View aria-hidden={isHistoryOpen} collapsable={false} style={styles.fill}>
         <ScreenFrame>
           <Calculator onOpenHistory={() => setIsHistoryOpen(true)} />
         </ScreenFrame>
@@ -36,7 +35,6 @@ function Calculator({ onOpenHistory }: { onOpenHistory: () => void }): ReactNode
   const layout = getScreenLayout(width - left - right, height - top - bottom);
   const { gap, panelWidth } = layout;
   const editor = useKeypadEditor();
-  useBackHandler(editor.discard, editor.isEditing);
   return (
     <View style={[styles.content, layout.isLandscape && styles.landscape, { gap }]}>
       <View style={{ width: panelWidth, gap }}>

@@ -6,15 +6,18 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { createStyleHook } from '@/context/palette';
 import type { BackupSummary } from '@/lib/backup/backup';
-import { formatTime } from '@/lib/history/format-timestamp';
+import { formatTime } from '@/lib/format-timestamp';
 import { formatNumber } from '@/lib/number-format/format-number';
 
 export function BackupContents({ summary }: { summary: BackupSummary }): ReactNode {
   const styles = useStyles();
-  const { languageTag, numberFormat } = useLocale();
+  const { device, numberFormat } = useLocale();
   const formatCount = (count: number): string => formatNumber(String(count), numberFormat);
   const rows = [
-    ['Saved', `${format(summary.createdAt, 'MMM d, y')}, ${formatTime(summary.createdAt, languageTag)}`],
+    [
+      'Saved',
+      `${format(summary.createdAt, 'MMM d, y')}, ${formatTime(summary.createdAt, device.uses24HourClock)}`,
+    ],
     ['Sessions', formatCount(summary.sessionCount)],
     ['History entries', formatCount(summary.entryCount)],
     ['Templates', formatCount(summary.templateCount)],

@@ -72,8 +72,10 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
       >
         <HighlightedText text={result} ranges={findNumericMatches(result, query, numberFormat)} />
       </AppText>
-      {entry.templateName ? <Note icon="documents-outline" text={entry.templateName} query={query} /> : null}
-      {entry.comment ? <Note icon="chatbubble-outline" text={entry.comment} query={query} /> : null}
+      {entry.templateName ? (
+        <AnnotationLine icon="documents-outline" text={entry.templateName} query={query} />
+      ) : null}
+      {entry.comment ? <AnnotationLine icon="chatbubble-outline" text={entry.comment} query={query} /> : null}
     </>
   );
 
@@ -109,7 +111,15 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
   );
 }
 
-function Note({ icon, text, query }: { icon: IconName; text: string; query: SearchQuery }): ReactNode {
+function AnnotationLine({
+  icon,
+  text,
+  query,
+}: {
+  icon: IconName;
+  text: string;
+  query: SearchQuery;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.line}>

@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { ActionMenu, type MenuAction } from '@/components/ui/ActionMenu';
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { FocusedHeading } from '@/components/ui/FocusedHeading';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { GUTTER, MAX_FIXED_FONT_SCALE, SPACE } from '@/constants/tokens';
@@ -62,7 +63,7 @@ export function HistoryHeader({ matches, onClose }: Props): ReactNode {
 
   return (
     <View style={styles.header}>
-      <View style={styles.titleBlock}>
+      <FocusedHeading style={styles.titleBlock}>
         <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           History
         </AppText>
@@ -74,7 +75,7 @@ export function HistoryHeader({ matches, onClose }: Props): ReactNode {
         >
           {history.length === 0 ? sessionName : `${count} in ${sessionName}`}
         </AppText>
-      </View>
+      </FocusedHeading>
       {history.length > 0 && (
         <IconButton icon="ellipsis-horizontal" accessibilityLabel="History options" onPress={openMenu} />
       )}

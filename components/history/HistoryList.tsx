@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { GUTTER, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
-import { formatDay, formatTime } from '@/lib/history/format-timestamp';
+import { formatDay, formatTime } from '@/lib/format-timestamp';
 import type { HistoryEntry } from '@/lib/history/history-entry';
 import { createHistoryRows, type HistoryRow } from '@/lib/history/history-rows';
 import type { SearchQuery } from '@/lib/history/search-query';
@@ -90,13 +90,15 @@ export function HistoryList({
 type EntryRowProps = RowProps & { entry: HistoryEntry; now: number };
 
 function EntryRow({ entry, now, query, onInsert, onOpenMenu }: EntryRowProps): ReactNode {
-  const { languageTag } = useLocale();
+  const { uses24HourClock } = useLocale().device;
   return (
     <View style={styles.entry}>
       <HistoryCard
         entry={entry}
         // A pinned entry has no day heading.
-        timeLabel={entry.pinned ? formatDay(entry.createdAt, now) : formatTime(entry.createdAt, languageTag)}
+        timeLabel={
+          entry.pinned ? formatDay(entry.createdAt, now) : formatTime(entry.createdAt, uses24HourClock)
+        }
         query={query}
         actions={{ onInsert: () => onInsert(entry), onOpenMenu: () => onOpenMenu(entry) }}
       />

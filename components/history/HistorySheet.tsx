@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useBackHandler } from '@/components/ui/use-back-handler';
 import { FIXED_COLORS } from '@/constants/palette';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE, TRANSITION_DURATION_MS } from '@/constants/tokens';
@@ -42,13 +42,13 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactNode {
     return () => clearTimeout(timer);
   }, [isClosing, onClose]);
 
-  useBackHandler(closeSheet);
-  useAnnouncement('History');
+  useBackHandler(closeSheet, useIsFocused());
 
   return (
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label="History"
       onAccessibilityEscape={closeSheet}
       style={styles.overlay}

@@ -1,15 +1,15 @@
 import { Portal } from '@gorhom/portal';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIXED_COLORS } from '@/constants/palette';
 import { GUTTER, RADIUS, SPACE } from '@/constants/tokens';
 import { createStyleHook, PaletteContext, usePalette } from '@/context/palette';
 import { AppText } from './AppText';
+import { FocusedHeading } from './FocusedHeading';
 import { useHideScreens } from './OverlayHost';
-import { useAnnouncement } from './use-announcement';
 import { useBackHandler } from './use-back-handler';
 import { useFadeIn } from './use-fade-in';
 
@@ -51,32 +51,31 @@ export function DialogPanel({
   const fadeIn = useFadeIn();
   useHideScreens();
   useBackHandler(onClose);
-  useAnnouncement(title);
+  const { width, height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // In landscape, the keyboard leaves room only for an input and the footer.
+  const isHeadingHidden = isKeyboardVisible && width > height && message === undefined;
+  const paddingBottom = isKeyboardVisible ? SPACE.xs : insets.bottom + SPACE.md;
   return (
     <Animated.View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={[styles.scrim, fadeIn]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-        <View
-          style={[
-            styles.area,
-            styles[placement],
-            { paddingTop: insets.top + SPACE.md, paddingBottom: insets.bottom + SPACE.md },
-          ]}
-        >
+        <View style={[styles.area, styles[placement], { paddingTop: insets.top + SPACE.md, paddingBottom }]}>
           <View style={styles.panel}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              <View style={styles.heading}>
+              <FocusedHeading key={title} style={[styles.heading, isHeadingHidden && styles.hidden]}>
                 <AppText role="heading" variant="heading">
                   {title}
                 </AppText>
                 {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
-              </View>
+              </FocusedHeading>
               {children}
             </ScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
@@ -110,6 +109,7 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.surface,
   },
   body: { gap: SPACE.md, padding: SPACE.lg, paddingTop: 20 },
+  hidden: { display: 'none' },
   heading: { gap: SPACE.xs },
   footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xs },
 }));

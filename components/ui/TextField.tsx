@@ -1,4 +1,4 @@
-import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SPACE } from '@/constants/tokens';
 import { createStyleHook, usePalette } from '@/context/palette';
@@ -15,8 +15,6 @@ export type TextFieldProps = TextInputProps & {
   leading?: ReactNode;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
-  /** A bottom sheet passes its own text input. */
-  InputComponent?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
 };
 
@@ -28,7 +26,6 @@ export function TextField({
   leading,
   trailing,
   containerStyle,
-  InputComponent = TextInput,
   onFocus,
   onBlur,
   style,
@@ -48,7 +45,7 @@ export function TextField({
       )}
       <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {leading}
-        <InputComponent
+        <TextInput
           accessibilityLabel={label}
           accessibilityHint={message}
           placeholderTextColor={palette.secondaryText}

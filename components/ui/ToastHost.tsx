@@ -1,11 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { GUTTER, RADIUS, SPACE } from '@/constants/tokens';
 import { createStyleHook } from '@/context/palette';
 import { useStores } from '@/context/stores';
+import { announceMessage } from './announce-message';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useFadeIn } from './use-fade-in';
@@ -24,7 +25,7 @@ export function ToastHost(): ReactNode {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(toasts.dismiss, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast, toasts]);

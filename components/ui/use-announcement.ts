@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from './announce-message';
 
 /** Has the screen reader speak `message` whenever it changes to a non-empty value. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

@@ -16,7 +16,9 @@ export function createFakeFiles(): FakeFiles {
     removeSharedFile: async () => void files.sharedFiles.splice(0),
     async pickFile() {
       const text = files.pickedText;
-      return text === null ? null : { byteCount: Buffer.byteLength(text), readText: async () => text };
+      return text === null
+        ? null
+        : { byteCount: Buffer.byteLength(text), readText: async () => text, release: () => {} };
     },
     writeStagedBackup: async (text) => void (files.stagedText = text),
     readStagedBackup: async () => files.stagedText,

@@ -15,6 +15,7 @@ export const US_LOCALE: DeviceLocale = {
   groupSeparator: ',',
   currencyCode: 'USD',
   measurementSystem: 'imperial',
+  uses24HourClock: false,
 };
 
 export const GERMAN_LOCALE: DeviceLocale = {
@@ -24,6 +25,7 @@ export const GERMAN_LOCALE: DeviceLocale = {
   groupSeparator: '.',
   currencyCode: 'EUR',
   measurementSystem: 'metric',
+  uses24HourClock: true,
 };
 
 function createFakeClipboard(): Clipboard & { text: string; readCount: number } {
@@ -53,6 +55,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     storage,
     billing: createFakeBilling(storage),
     haptics: createFakeHaptics(),
+    systemUi: { setColorScheme: () => {}, focusScreenReader: () => {} },
     clipboard: createFakeClipboard(),
     random: { fillRandomValues: (values) => void getRandomValues(values), createId: randomUUID },
     locale: { getLocale: () => US_LOCALE },

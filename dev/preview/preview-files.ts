@@ -22,7 +22,7 @@ export const previewFiles: Files = {
       input.click();
     });
     const file = input.files?.[0];
-    return file ? { byteCount: file.size, readText: () => file.text() } : null;
+    return file ? { byteCount: file.size, readText: () => file.text(), release: () => {} } : null;
   },
   writeStagedBackup: async (text) => sessionStorage.setItem(STAGED_BACKUP_KEY, text),
   readStagedBackup: async () => sessionStorage.getItem(STAGED_BACKUP_KEY),

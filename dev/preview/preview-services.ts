@@ -8,6 +8,7 @@ import { previewLocaleSource } from './preview-locale';
 export function createPreviewServices(): Partial<Services> {
   return {
     haptics: { play: () => {} },
+    systemUi: { setColorScheme: () => {}, focusScreenReader: () => {} },
     locale: previewLocaleSource,
     files: previewFiles,
     notifications: createFakeNotifications(),

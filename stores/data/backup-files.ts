@@ -8,7 +8,7 @@ import {
 } from '@/lib/backup/backup';
 import { BACKUP_ERROR_MESSAGES, parseBackup } from '@/lib/backup/parse-backup';
 import type { Result } from '@/lib/result';
-import type { Files, OutgoingFile } from '@/services/files';
+import type { Files, IncomingFile, OutgoingFile } from '@/services/files';
 import type { AppStores } from '../app-stores';
 
 /** `isComplete` is false when a record was unreadable or corrupt, so that `file` holds its default instead. */
@@ -43,16 +43,18 @@ export async function createBackup({ repository, records, sessionList }: AppStor
 
 /** Resolves to null when the user cancels the picker. The error is a sentence for users. */
 export async function pickBackup(files: Files): Promise<Result<PickedBackup> | null> {
-  let text: string;
+  let file: IncomingFile | null = null;
+  let text: string | null;
   try {
-    const file = await files.pickFile();
+    file = await files.pickFile();
     if (!file) return null;
-    if (file.byteCount > MAX_BACKUP_MEGABYTES * 1e6)
-      return { ok: false, error: BACKUP_ERROR_MESSAGES.tooLarge };
-    text = await file.readText();
+    text = file.byteCount > MAX_BACKUP_MEGABYTES * 1e6 ? null : await file.readText();
   } catch {
     return { ok: false, error: BACKUP_ERROR_MESSAGES.unreadable };
+  } finally {
+    file?.release();
   }
+  if (text === null) return { ok: false, error: BACKUP_ERROR_MESSAGES.tooLarge };
   const backup = parseBackup(text);
   return backup.ok ? { ok: true, value: { text, summary: summarizeBackup(backup.value) } } : backup;
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { deviceFiles } from '@/services/files';
 
 // jest-expo backs expo-file-system with an in-memory file system.
@@ -39,4 +40,12 @@ test('yields the size and the text of a picked file', async () => {
 test('yields null when the picker is canceled', async () => {
   jest.spyOn(File, 'pickFileAsync').mockResolvedValueOnce({ result: null, canceled: true });
   expect(await deviceFiles.pickFile()).toBeNull();
+});
+
+test('releasing a picked file removes the copy on iOS and keeps the original on Android', async () => {
+  const file = new File(Paths.cache, 'released.json');
+  file.write('{}');
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValueOnce({ result: file, canceled: false });
+  (await deviceFiles.pickFile()).release();
+  expect(file.exists).toBe(Platform.OS === 'android');
 });

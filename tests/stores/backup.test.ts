@@ -63,14 +63,18 @@ describe('a backup', () => {
 
 describe('picking a file', () => {
   test('refuses an oversized file without reading it', async () => {
-    const file = { byteCount: MAX_BACKUP_MEGABYTES * 1e6 + 1, readText: jest.fn() };
+    const file = { byteCount: MAX_BACKUP_MEGABYTES * 1e6 + 1, readText: jest.fn(), release: () => {} };
     const result = await pickBackup({ pickFile: async () => file });
     expect(result).toEqual({ ok: false, error: BACKUP_ERROR_MESSAGES.tooLarge });
     expect(file.readText).not.toHaveBeenCalled();
   });
 
   test('reports a file that cannot be read', async () => {
-    const file = { byteCount: 10, readText: () => Promise.reject(new Error('Read failed')) };
+    const file = {
+      byteCount: 10,
+      readText: () => Promise.reject(new Error('Read failed')),
+      release: () => {},
+    };
     const result = await pickBackup({ pickFile: async () => file });
     expect(result).toEqual({ ok: false, error: BACKUP_ERROR_MESSAGES.unreadable });
   });

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
+import { getLastAnnouncement } from '../support/announcements';
 import { pressLabel } from '../support/press-label';
 import { advanceTime, renderApp } from '../support/render-app';
 
@@ -64,7 +64,5 @@ test('a password is never written to storage, which is the source of history and
 test('a screen reader announces the strength and not the password', async () => {
   await openPasswordTool();
   await advanceTime(1000);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Very strong · 102 bits of entropy',
-  );
+  expect(getLastAnnouncement()).toEqual('Very strong · 102 bits of entropy');
 });

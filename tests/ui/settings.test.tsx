@@ -5,6 +5,7 @@ import { DARK_PALETTE, LIGHT_PALETTE, THEMES } from '@/constants/themes';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { decodeRecord } from '@/lib/storage/record-codec';
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '@/lib/settings/settings';
+import { deviceSystemUi } from '@/services/system-ui';
 import { pressLabel } from '../support/press-label';
 import { advanceTime, renderApp } from '../support/render-app';
 
@@ -49,7 +50,7 @@ describe('themes', () => {
 
   test('native controls take the scheme of the selected theme, until the app matches the device again', async () => {
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
-    await openSettings();
+    await openSettings({ services: { systemUi: deviceSystemUi } });
     await pressLabel('Black, dark theme');
     await pressLabel(/^Match device/);
     expect(setColorScheme.mock.calls.flat()).toEqual(['unspecified', 'dark', 'unspecified']);

@@ -13,6 +13,7 @@ const CARET_ACTIONS = [
 ];
 
 // The area above the text also accepts taps, because one line is shorter than a finger.
+// Android reads the margin from the gesture, and iOS from the view.
 const TAP_MARGIN = { top: 24 };
 const MAX_TAP_DISTANCE = 10;
 
@@ -64,6 +65,7 @@ export function ExpressionView({ store, metrics, isActive }: SessionPageProps): 
         <View
           testID={isActive ? 'display-expression' : undefined}
           collapsable={false}
+          hitSlop={TAP_MARGIN}
           accessible
           accessibilityActions={CARET_ACTIONS}
           onAccessibilityAction={(event) => moveCaretByAction(event.nativeEvent.actionName)}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '@/components/ui/announce-message';
 import { useLocale } from '@/context/locale';
 import { useSetting } from '@/context/settings';
 import { formatDisplayValue } from '@/lib/calculator/format-display-value';
@@ -13,9 +13,7 @@ export function useResultAnnouncements(store: SessionStore): void {
     () =>
       store.subscribe(({ session: { calculator } }, previous) => {
         if (calculator === previous.session.calculator || !calculator.justEvaluated) return;
-        AccessibilityInfo.announceForAccessibility(
-          formatDisplayValue(calculator, numberFormat, decimalPlaces),
-        );
+        announceMessage(formatDisplayValue(calculator, numberFormat, decimalPlaces));
       }),
     [store, numberFormat, decimalPlaces],
   );

@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useBackHandler } from '@/components/ui/use-back-handler';
 import { OPTIONAL_KEY_IDS } from '@/constants/keys';
 import { MAX_FIXED_FONT_SCALE, SPACE } from '@/constants/tokens';
 import { isOptionalKey } from '@/lib/settings/keypad-layout';
@@ -13,6 +15,7 @@ const OPTIONAL_KEY_OPTIONS = OPTIONAL_KEY_IDS.map((keyId) => ({ value: keyId, ..
 
 /** Replaces the memory bar in edit mode. */
 export function KeypadEditorBar({ editor }: { editor: KeypadEditor }): ReactNode {
+  useBackHandler(editor.discard, useIsFocused());
   return (
     <View style={styles.bar}>
       <View style={styles.row}>

@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 import type { KeyId } from '@/constants/keys';
 import { describeKey } from './key-descriptions';
 
@@ -9,9 +9,9 @@ export function getKeyAccessibilityProps(keyId: KeyId, onActivate: () => void): 
     accessible: true,
     role: 'button',
     accessibilityLabel: describeKey(keyId).accessibilityLabel,
-    // VoiceOver calls onAccessibilityTap; TalkBack sends the activate action.
+    // VoiceOver calls onAccessibilityTap; TalkBack sends the activate action, which iOS would list as a custom one.
     onAccessibilityTap: onActivate,
-    accessibilityActions: [{ name: 'activate' }],
+    accessibilityActions: Platform.OS === 'android' ? [{ name: 'activate' }] : undefined,
     onAccessibilityAction: onActivate,
   };
 }

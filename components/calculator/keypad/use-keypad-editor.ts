@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '@/components/ui/announce-message';
 import { DEFAULT_KEYPAD_LAYOUT, type KeyId, type OptionalKeyId } from '@/constants/keys';
 import { useSetting, useUpdateSettings } from '@/context/settings';
 import { replaceOptionalKey, swapKeys } from '@/lib/settings/keypad-layout';
@@ -40,7 +40,7 @@ export function useKeypadEditor(): KeypadEditor {
   function swap(first: KeyId, second: KeyId): void {
     changeLayout(swapKeys(layout, first, second));
     const [firstName, secondName] = [first, second].map((keyId) => describeKey(keyId).accessibilityLabel);
-    AccessibilityInfo.announceForAccessibility(`Swapped ${firstName} and ${secondName}`);
+    announceMessage(`Swapped ${firstName} and ${secondName}`);
   }
 
   function exitEditMode(): void {

@@ -6,7 +6,7 @@ import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { useTimerActions } from '@/context/timer';
-import { formatDay, formatTime } from '@/lib/history/format-timestamp';
+import { formatDay, formatTime } from '@/lib/format-timestamp';
 import { getAlertText, type RunningTimer } from '@/lib/timer/timer';
 import { Egg, getYolkFirmness } from './Egg';
 
@@ -20,7 +20,7 @@ const INPUT_DELAY_MS = 800;
 
 export function TimerDoneDialog({ timer }: { timer: RunningTimer }): ReactNode {
   const { reset } = useTimerActions();
-  const { languageTag } = useLocale();
+  const { uses24HourClock } = useLocale().device;
   const [shownAt] = useState(Date.now);
   const { title, body } = getAlertText(timer);
   const isOnTime = shownAt - timer.endsAt <= MAX_VIBRATION_DELAY_MS;
@@ -46,7 +46,7 @@ export function TimerDoneDialog({ timer }: { timer: RunningTimer }): ReactNode {
       <View style={styles.summary}>
         <Egg height={112} firmness={getYolkFirmness(timer.doneness)} />
         <AppText variant="caption" color="secondaryText">
-          {formatDay(timer.endsAt, shownAt)} at {formatTime(timer.endsAt, languageTag)}
+          {formatDay(timer.endsAt, shownAt)} at {formatTime(timer.endsAt, uses24HourClock)}
         </AppText>
       </View>
     </Dialog>

@@ -7,7 +7,7 @@ import { MAX_FIXED_FONT_SCALE, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { usePalette } from '@/context/palette';
 import { useRemainingSeconds } from '@/context/timer';
-import { formatTime } from '@/lib/history/format-timestamp';
+import { formatTime } from '@/lib/format-timestamp';
 import { formatClock, formatSpokenDuration, type Timer, type TimerPlan } from '@/lib/timer/timer';
 import { NO_VALUE } from '../shared/use-formatters';
 import { usePageLayout } from '../shared/use-page-layout';
@@ -85,13 +85,13 @@ export function IdleRing({ plan }: { plan: TimerPlan | null }): ReactNode {
 
 /** The only part of the page that re-renders each second. */
 export function CountdownRing({ timer }: { timer: Timer }): ReactNode {
-  const { languageTag } = useLocale();
+  const { uses24HourClock } = useLocale().device;
   const remainingSeconds = useRemainingSeconds(timer);
   const progress = 1 - (remainingSeconds * 1000) / timer.durationMs;
   return (
     <Ring
       seconds={remainingSeconds}
-      caption={timer.status === 'paused' ? 'Paused' : `Ready at ${formatTime(timer.endsAt, languageTag)}`}
+      caption={timer.status === 'paused' ? 'Paused' : `Ready at ${formatTime(timer.endsAt, uses24HourClock)}`}
       progress={progress}
       firmness={progress * getYolkFirmness(timer.doneness)}
     />

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '@/components/ui/announce-message';
 import { useIsPageActive } from './carousel-context';
 
 const ANNOUNCEMENT_DELAY_MS = 800;
@@ -8,7 +8,7 @@ const ANNOUNCEMENT_DELAY_MS = 800;
 export function useResultAnnouncement(result: string | null | undefined): void {
   const isPageActive = useIsPageActive();
   const announce = useEffectEvent(() => {
-    if (result && isPageActive) AccessibilityInfo.announceForAccessibility(result);
+    if (result && isPageActive) announceMessage(result);
   });
   useEffect(() => {
     const timer = setTimeout(() => announce(), ANNOUNCEMENT_DELAY_MS);

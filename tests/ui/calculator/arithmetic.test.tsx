@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import { getLastAnnouncement } from '../../support/announcements';
 import { getDisplayValue, getKeyCenter, pressControl, sendKeypadTouch, typeKeys } from '../../support/keypad';
 import { advanceTime, renderApp } from '../../support/render-app';
 
@@ -65,7 +65,7 @@ test.each([
 ])('a screen reader announces the outcome of %s', async (keys, expected) => {
   await renderApp();
   await typeKeys(keys);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expected);
+  expect(getLastAnnouncement()).toEqual(expected);
 });
 
 test('a screen reader can activate a key', async () => {
