@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { calculatorStateSchema } from '@/lib/calculator/calculator-state';
+import { calculatorStateSchema, type CalculatorState } from '@/lib/calculator/calculator-state';
 import { applyHistoryChange, invertHistoryChange } from '@/lib/history/history-change';
 import { historyEntrySchema, type HistoryEntry } from '@/lib/history/history-entry';
 import { memorySchema, type Session } from '@/lib/sessions/session';
@@ -43,6 +43,18 @@ export type UndoStep = v.InferOutput<typeof undoStepSchema>;
 export type UndoStacks = { undoSteps: UndoStep[]; redoSteps: UndoStep[] };
 
 type Content = { session: Session; history: HistoryEntry[] };
+
+/**
+ * Returns `step` with `calculator` in the snapshot that an undo or redo is about to leave, so that the opposite
+ * command restores what was typed since. A step that did not change the calculator is unchanged.
+ */
+export function captureCalculator(
+  step: UndoStep,
+  side: 'before' | 'after',
+  calculator: CalculatorState,
+): UndoStep {
+  return step[side].calculator ? { ...step, [side]: { ...step[side], calculator } } : step;
+}
 
 export function applyStep({ session, history }: Content, step: UndoStep): Content {
   return { session: { ...session, ...step.after }, history: applyHistoryChange(history, step) };

@@ -11,7 +11,14 @@ import { getOperators, type HistoryEntry } from '@/lib/history/history-entry';
 import { formatLimit } from '@/lib/number-format/format-number';
 import { EMPTY_JOURNAL, type Journal } from '@/lib/sessions/journal-pages';
 import { getSessionKey, type Session } from '@/lib/sessions/session';
-import { ACTION_LABELS, applyStep, revertStep, type ActionKind, type UndoStep } from '@/lib/undo/undo-step';
+import {
+  ACTION_LABELS,
+  applyStep,
+  captureCalculator,
+  revertStep,
+  type ActionKind,
+  type UndoStep,
+} from '@/lib/undo/undo-step';
 import type { Repository } from '../persistence/repository';
 import type { ToastStore } from '../toast-store';
 import { openJournalStorage, type JournalStorage } from './journal-storage';
@@ -131,7 +138,8 @@ export function createSessionStore(initialSession: Session, dependencies: Sessio
     const state = store.getState();
     const step = state.undoSteps.at(-1);
     if (!step) return toasts.show('Nothing to undo');
-    const stacks = { undoSteps: state.undoSteps.slice(0, -1), redoSteps: [step, ...state.redoSteps] };
+    const undoneStep = captureCalculator(step, 'after', state.session.calculator);
+    const stacks = { undoSteps: state.undoSteps.slice(0, -1), redoSteps: [undoneStep, ...state.redoSteps] };
     commit(journalStorage, { ...revertStep(state, step), ...stacks });
     toasts.show(`Undid ${ACTION_LABELS[step.kind]}`);
   }
@@ -140,7 +148,8 @@ export function createSessionStore(initialSession: Session, dependencies: Sessio
     const state = store.getState();
     const [step, ...redoSteps] = state.redoSteps;
     if (!step) return toasts.show('Nothing to redo');
-    commit(journalStorage, { ...applyStep(state, step), undoSteps: [...state.undoSteps, step], redoSteps });
+    const undoSteps = [...state.undoSteps, captureCalculator(step, 'before', state.session.calculator)];
+    commit(journalStorage, { ...applyStep(state, step), undoSteps, redoSteps });
     toasts.show(`Redid ${ACTION_LABELS[step.kind]}`);
   }
 

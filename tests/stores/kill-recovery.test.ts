@@ -105,6 +105,10 @@ describe('a kill after any write', () => {
     await expectAtomicAction(values, ACTIONS['a pin']);
   });
 
+  test('of an undo that saves unfinished typing leaves a consistent state', async () => {
+    await expectAtomicAction(await createStoredValues(70), undo);
+  });
+
   test('of adding a session leaves a consistent state', async () => {
     await expectAtomicAction(await createStoredValues(70), (app) => app.sessionList.add('Garden'));
   });

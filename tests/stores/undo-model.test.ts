@@ -108,6 +108,7 @@ const COMMANDS = {
   undo(app, session, count) {
     for (let index = 0; index < count; index += 1) app.getActiveStore().undo();
     for (const step of session.undoSteps.splice(-count).reverse()) {
+      if (step.after.calculator) step.after.calculator = session.calculator;
       Object.assign(session, step.before);
       session.redoSteps.unshift(step);
     }
@@ -115,6 +116,7 @@ const COMMANDS = {
   redo(app, session, count) {
     for (let index = 0; index < count; index += 1) app.getActiveStore().redo();
     for (const step of session.redoSteps.splice(0, count)) {
+      if (step.before.calculator) step.before.calculator = session.calculator;
       Object.assign(session, step.after);
       session.undoSteps.push(step);
     }
@@ -194,3 +196,12 @@ test.each([
     );
   },
 );
+
+test('Redo restores what was being typed at the Undo, also after a relaunch', async () => {
+  const app = await launchWithSessions(48);
+  app.typeKeys('C5+3=1234×56');
+  app.getActiveStore().undo();
+  const relaunchedApp = await app.relaunch();
+  relaunchedApp.getActiveStore().redo();
+  expect(relaunchedApp.getActiveState().session.calculator.expression).toBe('1234×56');
+});
