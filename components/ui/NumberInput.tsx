@@ -18,7 +18,7 @@ import { Touchable } from './Touchable';
 const MAX_TEXT_LENGTH = 120;
 
 export type NumberInputProps = Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText' | 'leading'> &
-  NumberInputOptions & {
+  Omit<NumberInputOptions, 'isPercent'> & {
     /** A decimal string, an empty string, or the typed text when that is not a number. */
     value: string;
     onChange: (value: string) => void;
@@ -44,7 +44,7 @@ export function NumberInput({
   ...props
 }: NumberInputProps): ReactNode {
   const { numberFormat } = useLocale();
-  const options = { isSingleSeparatorDecimal, minFractionLength };
+  const options = { isSingleSeparatorDecimal, minFractionLength, isPercent: suffix?.startsWith('%') };
   const [edit, setEdit] = useState<{ text: string; value: string } | null>(null);
   // A value that was set from outside replaces the typed text.
   const isEdited = edit?.value === value;

@@ -4,7 +4,7 @@ import { Decimal } from '@/lib/decimal';
 import { completeExpression } from '@/lib/expression/complete-expression';
 import { evaluateExpression } from '@/lib/expression/evaluate';
 import { EXPRESSION_ERROR_MESSAGES } from '@/lib/expression/expression-error';
-import { countSignificantDigits, toOperandText, toValueText } from '@/lib/expression/tokenize';
+import { countSignificantDigits, toOperandText, toValueText, VALUE_PATTERN } from '@/lib/expression/tokenize';
 import { formatLimit } from '@/lib/number-format/format-number';
 import {
   ERROR_VALUE,
@@ -28,6 +28,8 @@ import {
 import { pressEquals } from './equals';
 
 const OPERATORS_BY_KEY = { add: '+', subtract: '−', multiply: '×', divide: '÷' } as const;
+
+const PERCENT_OPERAND = new RegExp(String.raw`^−?(?:[\d.]+|${VALUE_PATTERN})%$`);
 
 export const EXPRESSION_TOO_LONG_MESSAGE = `A calculation can have up to ${formatLimit(MAX_EXPRESSION_LENGTH)} characters.`;
 
@@ -136,7 +138,12 @@ export function insertValue(state: CalculatorState, value: string): Transition {
 export function insertExpression(state: CalculatorState, expression: string): Transition {
   const draft = getDraftForOperand(state);
   const { before, after } = replaceNumber(draft, '');
-  const operand = before === '' && after === '' ? expression : `(${completeExpression(expression)})`;
+  const isWholeExpression = before === '' && after === '';
+  // In parentheses, a percent would no longer be a share of the running total.
+  const operand =
+    isWholeExpression || PERCENT_OPERAND.test(expression)
+      ? expression
+      : `(${completeExpression(expression)})`;
   return applyDraft(state, replaceNumber(draft, operand));
 }
 

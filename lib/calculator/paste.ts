@@ -3,10 +3,16 @@ import { Decimal } from '@/lib/decimal';
 import { completeExpression } from '@/lib/expression/complete-expression';
 import { EXPRESSION_ERROR_MESSAGES } from '@/lib/expression/expression-error';
 import { parseExpression } from '@/lib/expression/parse';
+import { SYMBOL_ALIASES } from '@/lib/expression/symbol-aliases';
 import { endsWithOperand, toOperandText } from '@/lib/expression/tokenize';
 import { normalizeNumericText } from '@/lib/number-format/normalize-text';
 import type { NumberFormat } from '@/lib/number-format/number-format';
-import { CURRENCY_PATTERN, parseNumber } from '@/lib/number-format/parse-number';
+import {
+  CURRENCY_PATTERN,
+  MISPLACED_MINUS_MESSAGE,
+  parseNumber,
+  removeWholeAmountDashes,
+} from '@/lib/number-format/parse-number';
 import type { Result } from '@/lib/result';
 import { EXPRESSION_TOO_LONG_MESSAGE, insertExpression, insertValue } from './calculator';
 import type { CalculatorState, Transition } from './calculator-state';
@@ -17,15 +23,14 @@ const MAX_TEXT_LENGTH = 4 * MAX_EXPRESSION_LENGTH;
 const AMOUNT = String.raw`(?:${CURRENCY_PATTERN} *)?[.,]?\d(?:[\d.,']| +(?=\d))*(?:[eE][-+]?\d+)?(?: *${CURRENCY_PATTERN})?`;
 const PASTED_TOKEN = new RegExp(String.raw`(${AMOUNT})|[A-Za-z]{2,}|\S`, 'gu');
 
-const SYMBOLS = new Map([
-  ...[...'+×÷%()^'].map((symbol) => [symbol, symbol] as const),
-  ...[...'*xX✕✖·⋅∗'].map((symbol) => [symbol, '×'] as const),
-  ['/', '÷'],
-  ['-', '−'],
-]);
+const SYMBOLS = new Map([...SYMBOL_ALIASES, ['x', '×'], ['X', '×']]);
+
+// In `3 + 5-` and `5- + 3`, the minus may be the sign of 5 or a subtraction.
+const AMBIGUOUS_MINUS = /.-$|\S- +\+/;
 
 /** Converts pasted text to stored expression text. */
 function readExpression(text: string, format: NumberFormat): Result<string> {
+  if (AMBIGUOUS_MINUS.test(text)) return { ok: false, error: MISPLACED_MINUS_MESSAGE };
   let expression = '';
   let isAfterNumber = false;
   for (const [token, amount] of text.matchAll(PASTED_TOKEN)) {
@@ -60,6 +65,6 @@ export function pasteText(state: CalculatorState, text: string, format: NumberFo
 
   const number = parseNumber(normalized, format);
   if (number.ok) return insertValue(state, number.value);
-  const expression = readExpression(normalized, format);
+  const expression = readExpression(removeWholeAmountDashes(normalized), format);
   return expression.ok ? insertExpression(state, expression.value) : refuse(expression.error);
 }

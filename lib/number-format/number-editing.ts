@@ -7,11 +7,16 @@ import { parseNumber } from './parse-number';
 // The value of a number input is a decimal string, an empty string, or the typed text when that is not a
 // number. So a stored value means the same under every number format.
 
+// Turkish writes the sign first.
+const PERCENT_SIGN = /^\s*[%％٪]|[%％٪](?=\D*$)/;
+
 export type NumberInputOptions = {
   /** For rates and unit prices: `1.799` and `1,799` are both below 2, and the text is never grouped. */
   isSingleSeparatorDecimal?: boolean;
   /** Pads a fraction with zeros to this length: `6.5` shows as `6.50`. An integer is not padded. */
   minFractionLength?: number;
+  /** The field's unit is percent, so the text may have a percent sign: `6.5%` is 6.5. */
+  isPercent?: boolean;
 };
 
 export function isDecimalString(value: unknown): value is string {
@@ -19,8 +24,9 @@ export function isDecimalString(value: unknown): value is string {
 }
 
 export function parseInputText(text: string, format: NumberFormat, options: NumberInputOptions = {}): string {
-  const result = parseNumber(text, format, options);
-  return result.ok ? result.value : text.trim();
+  const numberText = options.isPercent ? text.replace(PERCENT_SIGN, '') : text;
+  const result = parseNumber(numberText, format, options);
+  return result.ok ? result.value : numberText.trim();
 }
 
 export function formatInputValue(

@@ -1,5 +1,5 @@
 import { EXPRESSION_ERROR_MESSAGES, type ExpressionError } from '@/lib/expression/expression-error';
-import { formatExpression } from '@/lib/expression/format-expression';
+import { formatExpressionForCopy } from '@/lib/expression/format-expression';
 import { parseExpression, type ExpressionNode } from '@/lib/expression/parse';
 import { NUMBER_FORMATS, type NumberFormat } from '@/lib/number-format/number-format';
 import type { Result } from '@/lib/result';
@@ -88,8 +88,11 @@ export function compileStoredFormula(storedFormula: string): Result<Formula, For
   return compileFormula(storedFormula, STORED_NUMBER_FORMAT);
 }
 
-/** Returns `storedFormula` as users read and edit it. The text compiles to the same source under `format`. */
+/**
+ * Returns `storedFormula` as users read and edit it. Numbers are ungrouped, so that 1075 cannot be mistaken for a
+ * decimal. The text compiles to the same source under `format`.
+ */
 export function formatStoredFormula(storedFormula: string, format: NumberFormat): string {
   const formula = compileStoredFormula(storedFormula);
-  return formula.ok ? formatExpression(formula.value.source, format) : storedFormula;
+  return formula.ok ? formatExpressionForCopy(formula.value.source, format) : storedFormula;
 }

@@ -14,7 +14,7 @@ export const MAX_PLACEHOLDER_COUNT = 20;
 
 const placeholderNameSchema = v.pipe(v.string(), v.maxLength(MAX_FORMULA_LENGTH));
 
-export const templateSchema = v.object({
+const templateSchema = v.object({
   id: idSchema,
   name: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_TEMPLATE_NAME_LENGTH)),
   /** Numbers use `.` and no grouping, whatever the number format. */

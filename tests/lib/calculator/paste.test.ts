@@ -26,6 +26,16 @@ test.each([
   ['2^10', '1024'],
   ['+2 * +3', '6'],
   ['2(3+4', '14'],
+  ['５＋３', '8'],
+  ['２００＋１０％＝', '220'],
+  ['1.234,50-', '-1234.5'],
+  ['$ (1,234.50)', '-1234.5'],
+  ['12,- € + 3,- €', '15'],
+  ['12,- + 3,-', '15'],
+  ['12,- - 3,-', '9'],
+  ['Rs. 500/- + Rs. 20/-', '520'],
+  ['12.-5', '7'],
+  ['500/-2', '-250'],
 ])('%j evaluates to %s', (text, expected) => {
   expect(paste(text).state.displayValue).toBe(expected);
 });
@@ -42,6 +52,9 @@ test.each([
   ['1\t234', 'The clipboard has more than one line or cell.'],
   ['2 * / 3', 'A number is missing.'],
   ['-', 'A number is missing.'],
+  ['1.234,50 -', 'Put the minus sign before its number, or remove it.'],
+  ['3 + 5-', 'Put the minus sign before its number, or remove it.'],
+  ['5- + 3', 'Put the minus sign before its number, or remove it.'],
   ['1e5000', 'That number is too large.'],
 ])('%j is refused with its cause', (text, reason) => {
   const state = applyKeys('7+');
@@ -61,6 +74,15 @@ test('the number format decides an ambiguous separator', () => {
 
 test('an expression pasted after an operator keeps its value', () => {
   expect(pasteText(applyKeys('2×'), '3+4', US_FORMAT).state.expression).toBe('2×(3+4)');
+});
+
+test.each([
+  ['200+', '10%', '220'],
+  ['200−', '１０％', '180'],
+  ['200+', '-10 %', '180'],
+  ['200×', '10%', '20'],
+])('%s and then a pasted %s is %s, as when typed', (keys, text, expected) => {
+  expect(pasteText(applyKeys(keys), text, US_FORMAT).state.displayValue).toBe(expected);
 });
 
 test('a number with more than 15 digits keeps them', () => {

@@ -39,3 +39,14 @@ test('a formatted value reads back unchanged in every format', () => {
   );
   fc.assert(property, { seed: 5, numRuns: 1000 });
 });
+
+test.each([
+  ['6.5%', true, '6.5'],
+  ['6,5 %\n', true, '6.5'],
+  ['%6,5', true, '6.5'],
+  ['６．５％', true, '6.5'],
+  ['6%5', true, '6%5'],
+  ['6.5%', false, '6.5%'],
+])('%j with isPercent %s has the value %s', (text, isPercent, expected) => {
+  expect(parseInputText(text, US_FORMAT, { isPercent })).toBe(expected);
+});

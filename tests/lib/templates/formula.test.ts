@@ -26,6 +26,22 @@ describe('typed text', () => {
     expect(compileFormula('{a}*1,075', GERMAN).value.source).toBe('{a}×1.075');
   });
 
+  test.each(['period-comma', 'space-comma'])('a period before three digits is refused in %s', (formatId) => {
+    expect(compileFormula('{p}*1.075', NUMBER_FORMATS[formatId]).error).toEqual({
+      message: '“1.075” can be read two ways. Type 1,075 for the decimal, or 1075 for the whole number.',
+      start: 4,
+      end: 9,
+    });
+  });
+
+  test.each(['0.075', '1.07', '1.075,5'])('the unambiguous %s is accepted in German', (number) => {
+    expect(compileFormula(`{p}*${number}`, GERMAN).ok).toBe(true);
+  });
+
+  test('a formula is shown without group separators', () => {
+    expect(formatStoredFormula('{p}×1075', US)).toBe('{p} × 1075');
+  });
+
   test('a repeated placeholder is listed once, in order of first use', () => {
     expect(compileFormula('({price}-{cost})/{price}', US).value.placeholders).toEqual(['price', 'cost']);
   });
