@@ -1,4 +1,4 @@
-export const DIGIT_KEY_IDS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
+const DIGIT_KEY_IDS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
 
 export const REQUIRED_KEY_IDS = [
   ...DIGIT_KEY_IDS,

@@ -13,9 +13,6 @@ export const DEFAULT_THEMES: Record<ColorScheme, Theme> = {
   dark: { id: 'night', name: 'Night', isPremium: false, palette: NIGHT_PALETTE },
 };
 
-export const LIGHT_PALETTE = DEFAULT_THEMES.light.palette;
-export const DARK_PALETTE = DEFAULT_THEMES.dark.palette;
-
 export const THEMES: Theme[] = [
   DEFAULT_THEMES.light,
   { id: 'paper', name: 'Paper', isPremium: false, palette: PAPER_PALETTE },

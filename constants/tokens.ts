@@ -1,4 +1,4 @@
-export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { small: 8, input: 12, button: 14, card: 20, large: 24, full: 999 } as const;
 

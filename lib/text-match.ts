@@ -2,7 +2,7 @@
 export type TextRange = { start: number; end: number };
 
 /** Maps text to the form in which it is compared. The length of the output may differ from the input's. */
-export type TextFolder = (text: string) => string;
+export type FoldFunction = (text: string) => string;
 
 // One identity for the common case, so that text without a match is not rendered again.
 const NO_RANGES: TextRange[] = [];
@@ -24,7 +24,7 @@ export function foldText(text: string): string {
 }
 
 /** Returns, for each code unit of `fold(text)`, the range of the character of `text` that produced it. */
-function getSourceRanges(text: string, fold: TextFolder): TextRange[] {
+function getSourceRanges(text: string, fold: FoldFunction): TextRange[] {
   // A base character and its combining marks are one unit, so that a range never splits them.
   return Array.from(text.matchAll(/\P{M}\p{M}*|\p{M}+/gu)).flatMap(({ 0: character, index }) =>
     Array<TextRange>(fold(character).length).fill({ start: index, end: index + character.length }),
@@ -42,7 +42,7 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
 }
 
 /** Returns the sorted, disjoint ranges of `text` whose folded form is one of the non-empty, folded `terms`. */
-export function findMatchRanges(text: string, terms: string[], fold: TextFolder): TextRange[] {
+export function findMatchRanges(text: string, terms: string[], fold: FoldFunction): TextRange[] {
   if (terms.length === 0) return NO_RANGES;
   const foldedText = fold(text);
   const foldedRanges: TextRange[] = [];

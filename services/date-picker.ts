@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { createElement, useEffect, useEffectEvent, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { ColorScheme } from '@/constants/palette';
-import { MAX_DATE, MIN_DATE, parseCalendarDate, toCalendarDate } from '@/lib/tools/calendar-date';
+import { MAX_DATE, MIN_DATE, toLocalNoon, toCalendarDate } from '@/lib/tools/calendar-date';
 
 /** Dates are `YYYY-MM-DD`. */
 export type DatePickerProps = {
@@ -20,9 +20,9 @@ export type DatePicker = ComponentType<DatePickerProps>;
 
 function getNativeDates(value: string): { value: Date; minimumDate: Date; maximumDate: Date } {
   return {
-    value: parseCalendarDate(value),
-    minimumDate: parseCalendarDate(MIN_DATE),
-    maximumDate: parseCalendarDate(MAX_DATE),
+    value: toLocalNoon(value),
+    minimumDate: toLocalNoon(MIN_DATE),
+    maximumDate: toLocalNoon(MAX_DATE),
   };
 }
 

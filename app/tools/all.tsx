@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { AllToolsScreen } from '@/components/tools/grid/AllToolsScreen';
+import { ToolGridScreen } from '@/components/tools/grid/ToolGridScreen';
 
 export default function AllToolsRoute(): ReactNode {
-  return <AllToolsScreen />;
+  return <ToolGridScreen />;
 }

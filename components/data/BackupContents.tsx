@@ -5,11 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import { createStyleHook } from '@/context/palette';
-import type { BackupSummary } from '@/lib/backup/backup';
+import type { BackupOverview } from '@/lib/backup/backup';
 import { formatTime } from '@/lib/format-timestamp';
 import { formatNumber } from '@/lib/number-format/format-number';
 
-export function BackupContents({ summary }: { summary: BackupSummary }): ReactNode {
+export function BackupContents({ summary }: { summary: BackupOverview }): ReactNode {
   const styles = useStyles();
   const { device, numberFormat } = useLocale();
   const formatCount = (count: number): string => formatNumber(String(count), numberFormat);

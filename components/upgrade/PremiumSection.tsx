@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
+import { RowSpinner } from '@/components/data/RowSpinner';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { usePalette } from '@/context/palette';
 import { useIsPremium } from '@/context/premium';
 import { useStores } from '@/context/stores';
 import { BILLING_OUTCOME_MESSAGES } from '@/lib/premium/billing-outcome';
@@ -17,7 +16,6 @@ function getStatusText(isPremium: boolean, isAwaitingApproval: boolean): { title
 }
 
 export function PremiumSection(): ReactNode {
-  const palette = usePalette();
   const isPremium = useIsPremium();
   const { premium, toasts } = useStores();
   const { activeRequest, isAwaitingApproval } = useStore(premium);
@@ -43,7 +41,7 @@ export function PremiumSection(): ReactNode {
           subtitle={isRestoring ? 'Waiting for the store…' : 'If you bought Premium before'}
           aria-busy={isRestoring}
           disabled={activeRequest === 'buy'}
-          accessory={isRestoring ? <ActivityIndicator color={palette.accent} aria-hidden /> : null}
+          accessory={isRestoring ? <RowSpinner /> : null}
           onPress={restorePurchases}
         />
       </Card>

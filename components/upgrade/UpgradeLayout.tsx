@@ -8,7 +8,7 @@ const MIN_REGULAR_HEIGHT = 700;
 const MIN_TABLET_HEIGHT = 1000;
 
 /** True when the window's height, relative to the text size, cannot hold the whole offer. */
-export function useIsCompact(): boolean {
+export function useIsCompactHeight(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_REGULAR_HEIGHT;
 }
@@ -19,7 +19,7 @@ type Props = { hero: ReactNode; benefits: ReactNode; controls: ReactNode };
 export function UpgradeLayout({ hero, benefits, controls }: Props): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactHeight();
 
   if (isCompact && width > height) {
     return (

@@ -8,7 +8,7 @@ import { BenefitList } from './BenefitList';
 import { PREMIUM_BENEFITS } from './premium-benefits';
 import { PurchaseControls } from './PurchaseControls';
 import { UpgradeHero } from './UpgradeHero';
-import { UpgradeLayout, useIsCompact } from './UpgradeLayout';
+import { UpgradeLayout, useIsCompactHeight } from './UpgradeLayout';
 import { usePendingAction } from './use-pending-action';
 import { usePurchaseFlow } from './use-purchase-flow';
 
@@ -21,7 +21,7 @@ const CONFIRMATION = { headline: 'Premium is yours. Thank you!', caption: 'Every
 /** `feature` comes from the URL, so it can be any text. */
 export function UpgradeScreen({ feature }: { feature?: string }): ReactNode {
   const isPremium = useIsPremium();
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompactHeight();
   const purchaseFlow = usePurchaseFlow();
   usePendingAction();
   useAnnouncement(isPremium ? CONFIRMATION.headline : null);

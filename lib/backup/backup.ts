@@ -90,7 +90,7 @@ export type BackupContent = {
   sessions: { session: Session; history: HistoryEntry[] }[];
 };
 
-export type BackupSummary = {
+export type BackupOverview = {
   createdAt: number;
   sessionCount: number;
   entryCount: number;
@@ -113,7 +113,7 @@ export function getBackupFileName(createdAt: number): string {
   return `Sumdeck backup ${lightFormat(createdAt, 'yyyy-MM-dd')}.json`;
 }
 
-export function summarizeBackup({ createdAt, sessions, records }: Backup): BackupSummary {
+export function summarizeBackup({ createdAt, sessions, records }: Backup): BackupOverview {
   return {
     createdAt,
     sessionCount: sessions.length,

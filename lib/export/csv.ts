@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { roundForDisplay } from '@/lib/number-format/format-number';
+import { formatNumberForCopy } from '@/lib/number-format/format-number';
 import type { NumberFormat } from '@/lib/number-format/number-format';
 
 /**
@@ -31,7 +31,7 @@ function formatCell(cell: CsvCell, format: NumberFormat): string {
   if ('userText' in cell) {
     return isConvertible(cell.userText) ? `'${cell.userText}` : formatCell(cell.userText, format);
   }
-  return roundForDisplay(cell.number).replace('.', format.decimalSeparator);
+  return formatNumberForCopy(cell.number, format);
 }
 
 /** Spreadsheets in locales with a decimal comma expect `;` between cells. */

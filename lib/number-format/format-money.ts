@@ -1,9 +1,10 @@
 import { Decimal, type DecimalValue } from '@/lib/decimal';
-import { formatNumber, localizeNumber } from './format-number';
+import { formatWithSuffix } from './abbreviate-number';
+import { formatNumber } from './format-number';
 import { normalizeNumericText } from './normalize-text';
 import { MINUS_SIGN, NO_BREAK_SPACE, type NumberFormat } from './number-format';
 
-export type Currency = {
+export type CurrencyFormat = {
   symbol: string;
   isSymbolLeading: boolean;
   hasSpace: boolean;
@@ -11,18 +12,17 @@ export type Currency = {
   digits: number;
 };
 
-export type MoneyFormat = { currency: Currency; numberFormat: NumberFormat };
+export type MoneyFormat = { currency: CurrencyFormat; numberFormat: NumberFormat };
 
-const COMPACT_SUFFIXES = ['', 'K', 'M', 'B', 'T'];
 const COMPACT_DIGIT_COUNT = 3;
 const MIN_COMPACT_AMOUNT = 1_000_000;
 const MIN_WHOLE_AMOUNT = 10_000;
 
 // Intl.NumberFormat is slow to construct.
-const currencyCache = new Map<string, Currency>();
+const currencyCache = new Map<string, CurrencyFormat>();
 
 /** Reads the conventions from a formatted sample, because Hermes has no `formatToParts` on iOS. */
-function readCurrency(languageTag: string, currencyCode: string): Currency {
+function readCurrency(languageTag: string, currencyCode: string): CurrencyFormat {
   const formatter = new Intl.NumberFormat(languageTag, { style: 'currency', currency: currencyCode });
   const [prefix, suffix] = normalizeNumericText(formatter.format(1)).split(/1(?:[.,]0+)?/);
   // A script whose digits are not normalized leaves the sample unsplit.
@@ -35,14 +35,14 @@ function readCurrency(languageTag: string, currencyCode: string): Currency {
   };
 }
 
-export function getCurrency(languageTag: string, currencyCode: string): Currency {
+export function getCurrency(languageTag: string, currencyCode: string): CurrencyFormat {
   const key = `${languageTag} ${currencyCode}`;
   const currency = currencyCache.get(key) ?? readCurrency(languageTag, currencyCode);
   currencyCache.set(key, currency);
   return currency;
 }
 
-function addSymbol(number: string, { symbol, isSymbolLeading, hasSpace }: Currency): string {
+function addSymbol(number: string, { symbol, isSymbolLeading, hasSpace }: CurrencyFormat): string {
   const space = hasSpace ? NO_BREAK_SPACE : '';
   if (!isSymbolLeading) return number + space + symbol;
   return number.startsWith(MINUS_SIGN)
@@ -66,12 +66,7 @@ export function formatAbbreviatedMoney(
   const rounded = new Decimal(amount)
     .toDecimalPlaces(currency.digits)
     .toSignificantDigits(COMPACT_DIGIT_COUNT);
-  const suffixIndex = Math.max(0, Math.floor(rounded.e / 3));
-  const number =
-    suffixIndex < COMPACT_SUFFIXES.length
-      ? formatNumber(rounded.div(1000 ** suffixIndex), numberFormat) + COMPACT_SUFFIXES[suffixIndex]
-      : localizeNumber(rounded.toExponential().replace('+', ''), numberFormat);
-  return addSymbol(number, currency);
+  return addSymbol(formatWithSuffix(rounded, numberFormat), currency);
 }
 
 /** As many digits as fit a statistic tile: `$57.50`, `$360,000`, `$1.25M`. */

@@ -1,20 +1,9 @@
 import { CURRENCIES, type Currency } from '@/constants/currencies';
-import { filterByQuery } from '@/lib/text-search';
+import { rankByQuery } from '@/lib/text-search';
 
-/** Searches codes, names and symbols. An exact code comes first, then the names that start with `query`. */
+/** Searches codes, names and symbols. An exact match comes first, then the names that start with `query`. */
 export function searchCurrencies(query: string): Currency[] {
-  // Names are singular, so a plural `s` is dropped: `euros`, `Swiss francs`.
-  const singularQuery = query
-    .trim()
-    .toUpperCase()
-    .replace(/([A-Z]{3})S$/, '$1');
-  function getRank({ code, name }: Currency): number {
-    if (code === singularQuery) return 0;
-    return name.toUpperCase().startsWith(singularQuery) ? 1 : 2;
-  }
-  return filterByQuery(CURRENCIES, singularQuery, ({ code, name, symbol }) => [code, name, symbol]).sort(
-    (first, second) => getRank(first) - getRank(second),
-  );
+  return rankByQuery(CURRENCIES, query, ({ code, name, symbol }) => [name, code, symbol]);
 }
 
 /** Returns `code` itself for a device currency that the list lacks. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { DEFAULT_KEYPAD_LAYOUT } from '@/constants/keys';
 import { MAX_DECIMAL_PLACES } from '@/constants/limits';
+import { SYSTEM_THEME_ID } from '@/constants/themes';
 import { NUMBER_FORMATS, type NumberFormatId } from '@/lib/number-format/number-format';
 import { createIntegerRangeSchema, idSchema } from '@/lib/storage/field-schemas';
 import { defineObjectRecord } from '@/lib/storage/record-definition';
@@ -29,7 +30,7 @@ export const settingsSchema = v.object({
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = {
-  themeId: 'system',
+  themeId: SYSTEM_THEME_ID,
   buttonShape: 'round',
   fontScale: 1,
   historyDensity: 'comfortable',

@@ -6,7 +6,7 @@ import { createDecimalInputSchema, createIntegerInputSchema } from './input-sche
 import { KILOGRAMS_PER_POUND } from './units/exact-factors';
 
 export const MIN_ADULT_AGE = 20;
-export const ACTIVITY_FACTORS = ['1.2', '1.375', '1.55', '1.725', '1.9'] as const;
+const ACTIVITY_FACTORS = ['1.2', '1.375', '1.55', '1.725', '1.9'] as const;
 
 const MIN_HEIGHT_INCHES = 24;
 const MAX_HEIGHT_INCHES = 108;

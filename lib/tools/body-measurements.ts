@@ -1,7 +1,7 @@
-import * as v from 'valibot';
 import { Decimal, type DecimalValue } from '@/lib/decimal';
-import { decimalStringSchema } from '@/lib/storage/field-schemas';
+import { isDecimalString } from '@/lib/number-format/number-editing';
 import { KILOGRAMS_PER_POUND, METERS_PER_INCH } from './units/exact-factors';
+import type { MeasurementSystem } from './units/unit';
 
 const INCHES_PER_FOOT = 12;
 export const CENTIMETERS_PER_INCH = Decimal.mul(METERS_PER_INCH, 100);
@@ -18,12 +18,12 @@ export function getTotalInches(feet: DecimalValue, inches: DecimalValue): Decima
 
 /** Applies `convert` and rounds to one decimal. Text that is not a number converts to an empty field. */
 function convertText(text: string, convert: (value: Decimal) => Decimal): string {
-  return v.is(decimalStringSchema, text) ? convert(new Decimal(text)).toDecimalPlaces(1).toString() : '';
+  return isDecimalString(text) ? convert(new Decimal(text)).toDecimalPlaces(1).toString() : '';
 }
 
 function getHeightInInches({ heightFt, heightIn }: BodyMeasurements): string {
   const [feet, inches] = [heightFt || '0', heightIn || '0'];
-  const isNumeric = v.is(decimalStringSchema, feet) && v.is(decimalStringSchema, inches);
+  const isNumeric = isDecimalString(feet) && isDecimalString(inches);
   return isNumeric && (heightFt || heightIn) ? getTotalInches(feet, inches).toString() : '';
 }
 
@@ -33,7 +33,7 @@ function getHeightInInches({ heightFt, heightIn }: BodyMeasurements): string {
  */
 export function convertMeasurements(
   measurements: BodyMeasurements,
-  targetSystem: 'metric' | 'imperial',
+  targetSystem: MeasurementSystem,
 ): Partial<BodyMeasurements> {
   function convertPair(metricText: string, imperialText: string, metricPerImperial: DecimalValue): string {
     const asMetric = convertText(imperialText, (value) => value.times(metricPerImperial));

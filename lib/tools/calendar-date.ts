@@ -10,7 +10,7 @@ export const MIN_DATE = `${MIN_YEAR}-01-01`;
 export const MAX_DATE = `${MAX_YEAR}-12-31`;
 
 /** Returns local noon of a `YYYY-MM-DD` date, so that a daylight-saving shift cannot move it to another day. */
-export function parseCalendarDate(calendarDate: string): Date {
+export function toLocalNoon(calendarDate: string): Date {
   return parseISO(`${calendarDate}T12:00`);
 }
 
@@ -26,8 +26,5 @@ export function isSupportedDate(date: Date): boolean {
 export const calendarDateSchema = v.pipe(
   v.string(),
   v.isoDate('Choose a date.'),
-  v.check(
-    (text) => isSupportedDate(parseCalendarDate(text)),
-    `Choose a date from ${MIN_YEAR} to ${MAX_YEAR}.`,
-  ),
+  v.check((text) => isSupportedDate(toLocalNoon(text)), `Choose a date from ${MIN_YEAR} to ${MAX_YEAR}.`),
 );

@@ -3,7 +3,7 @@ import { convertQuantity, type Unit } from './units/unit';
 
 const RELIABLE_DIGIT_COUNT = 28;
 
-export function getUnit(units: Unit[], unitId: string): Unit {
+export function findUnit(units: Unit[], unitId: string): Unit {
   const unit = units.find(({ id }) => id === unitId);
   if (!unit) throw new Error(`units has no unit with unitId ${unitId}`);
   return unit;
@@ -15,7 +15,7 @@ export function convertMeasure(
   fromUnitId: string,
   toUnitId: string,
 ): Decimal {
-  return convertQuantity(value, getUnit(units, fromUnitId), getUnit(units, toUnitId));
+  return convertQuantity(value, findUnit(units, fromUnitId), findUnit(units, toUnitId));
 }
 
 /** Drops the digits that chained divisions leave inexact, so that a tie such as 10.005 stays a tie. */

@@ -13,14 +13,14 @@ import {
   isSupportedDate,
   MAX_YEAR,
   MIN_YEAR,
-  parseCalendarDate,
+  toLocalNoon,
   toCalendarDate,
 } from './calendar-date';
+import { MONTHS_PER_YEAR } from './finance/amortization';
 import { createIntegerInputSchema } from './input-schemas';
 
 const DAYS_PER_WEEK = 7;
 const BUSINESS_DAYS_PER_WEEK = 5;
-const MONTHS_PER_YEAR = 12;
 
 // `mode` lets one form hold both calculations as a variant.
 export const dateDifferenceSchema = v.object({
@@ -69,7 +69,7 @@ export function calculateDateDifference(
   if (!parsed.success) return null;
   const { startDate, endDate, includeEndDate } = parsed.output;
 
-  const [firstDate, lastDate] = [startDate, endDate].sort().map(parseCalendarDate);
+  const [firstDate, lastDate] = [startDate, endDate].sort().map(toLocalNoon);
   const exclusiveEnd = includeEndDate ? addDays(lastDate, 1) : lastDate;
   const totalDays = differenceInCalendarDays(exclusiveEnd, firstDate);
   const totalMonths = countWholeMonths(firstDate, exclusiveEnd);
@@ -109,7 +109,7 @@ const dateOffsetFieldsSchema = v.object({
 /** Applies years and months together, clamped to the month's end, then weeks and days, then business days. */
 function applyOffset(offset: v.InferOutput<typeof dateOffsetFieldsSchema>): Date {
   const sign = offset.direction === 'add' ? 1 : -1;
-  const date = add(parseCalendarDate(offset.startDate), {
+  const date = add(toLocalNoon(offset.startDate), {
     years: sign * offset.years,
     months: sign * offset.months,
     weeks: sign * offset.weeks,
@@ -147,7 +147,7 @@ export function calculateDateOffset(input: v.InferInput<typeof dateOffsetSchema>
   const date = applyOffset(parsed.output);
   return {
     resultDate: toCalendarDate(date),
-    totalDays: differenceInCalendarDays(date, parseCalendarDate(parsed.output.startDate)),
+    totalDays: differenceInCalendarDays(date, toLocalNoon(parsed.output.startDate)),
     dayOfYear: getDayOfYear(date),
     isoWeek: getISOWeek(date),
   };

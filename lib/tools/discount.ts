@@ -20,7 +20,7 @@ export const discountSchema = v.object({
   currencyDigits: currencyDigitsSchema,
 });
 
-export type DiscountInputs = v.InferInput<typeof discountSchema>;
+export type DiscountInput = v.InferInput<typeof discountSchema>;
 
 /** `listPrice` less `freeItemsValue`, `percentDiscounts` and `amountOff` is `salePrice`. */
 export type DiscountResult = {
@@ -39,7 +39,7 @@ export type DiscountResult = {
 };
 
 /** Applies the free items, each percent in order, the amount off and then the tax. */
-export function calculateDiscount(inputs: DiscountInputs): DiscountResult | null {
+export function calculateDiscount(inputs: DiscountInput): DiscountResult | null {
   const parsed = v.safeParse(discountSchema, inputs);
   if (!parsed.success) return null;
   const { discountPercents, taxPercent, paidItemCount, freeItemCount, currencyDigits } = parsed.output;

@@ -40,7 +40,7 @@ export const fuelSchema = v.object({
   currencyDigits: currencyDigitsSchema,
 });
 
-export type FuelInputs = v.InferInput<typeof fuelSchema>;
+export type FuelInput = v.InferInput<typeof fuelSchema>;
 
 /** `fuelCost`, `reserveCost` and `tolls` add up to `totalCost`, as do `shares`. */
 export type FuelResult = {
@@ -59,7 +59,7 @@ export type FuelResult = {
   mpgUK: string;
 };
 
-export function calculateFuel(inputs: FuelInputs): FuelResult | null {
+export function calculateFuel(inputs: FuelInput): FuelResult | null {
   const parsed = v.safeParse(fuelSchema, inputs);
   if (!parsed.success) return null;
   const { distance, distanceUnit, isRoundTrip, fuelEconomy, fuelEconomyUnit, fuelPrice } = parsed.output;

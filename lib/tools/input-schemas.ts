@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { Decimal } from '@/lib/decimal';
-import { decimalStringSchema } from '@/lib/storage/field-schemas';
+import { isDecimalString } from '@/lib/number-format/number-editing';
 
 /** Inclusive bounds, unless `isMinExclusive`. A field reads them from the schema's metadata for its message. */
 export type InputRange = { min: string; max: string; isMinExclusive?: boolean; isInteger?: boolean };
 
 export function isInRange(text: string, { min, max, isMinExclusive, isInteger }: InputRange): boolean {
-  if (!v.is(decimalStringSchema, text)) return false;
+  if (!isDecimalString(text)) return false;
   const value = new Decimal(text);
   if (isInteger && !value.isInteger()) return false;
   return (isMinExclusive ? value.gt(min) : value.gte(min)) && value.lte(max);

@@ -1,12 +1,12 @@
-import { getUnit } from './convert-measure';
+import { findUnit } from './convert-measure';
 import { LENGTH_UNITS, VOLUME_UNITS } from './units/geometry-units';
 import { MASS_UNITS } from './units/physics-units';
-import { defineUnit, type Unit } from './units/unit';
+import { defineUnit, type MeasurementSystem, type Unit } from './units/unit';
 
 export type Measure = 'weight' | 'volume' | 'count' | 'length';
 
 function selectUnits(units: Unit[], unitIds: string[]): Unit[] {
-  return unitIds.map((unitId) => getUnit(units, unitId));
+  return unitIds.map((unitId) => findUnit(units, unitId));
 }
 
 /** The units that products are sold in. Only products of one measure can be compared. */
@@ -39,7 +39,7 @@ export const ALL_PRODUCT_UNITS = Object.values(PRODUCT_UNITS).flat();
 
 type DefaultUnits = { productUnit: string; comparisonUnit: string };
 
-export const DEFAULT_UNITS: Record<'metric' | 'imperial', Record<Measure, DefaultUnits>> = {
+export const DEFAULT_UNITS: Record<MeasurementSystem, Record<Measure, DefaultUnits>> = {
   metric: {
     weight: { productUnit: 'gram', comparisonUnit: 'kilogram' },
     volume: { productUnit: 'milliliter', comparisonUnit: 'liter' },
@@ -53,6 +53,14 @@ export const DEFAULT_UNITS: Record<'metric' | 'imperial', Record<Measure, Defaul
     length: { productUnit: 'foot', comparisonUnit: 'foot' },
   },
 };
+
+/** Products in the United Kingdom are labeled in metric units, although its devices report imperial ones. */
+export function getProductUnitSystem(
+  system: MeasurementSystem,
+  regionCode: string | null,
+): MeasurementSystem {
+  return regionCode === 'GB' ? 'metric' : system;
+}
 
 export function getMeasure(unitId: string): Measure | undefined {
   return (Object.keys(PRODUCT_UNITS) as Measure[]).find((measure) =>

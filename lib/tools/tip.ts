@@ -23,7 +23,7 @@ export const tipSchema = v.pipe(
   ),
 );
 
-export type TipInputs = v.InferInput<typeof tipSchema>;
+export type TipInput = v.InferInput<typeof tipSchema>;
 
 export type TipResult = {
   bill: string;
@@ -35,7 +35,7 @@ export type TipResult = {
   tipShares: string[];
 };
 
-export function calculateTip(inputs: TipInputs): TipResult | null {
+export function calculateTip(inputs: TipInput): TipResult | null {
   const parsed = v.safeParse(tipSchema, inputs);
   if (!parsed.success) return null;
   const { tipPercent, personCount, includedTax, roundUp, currencyDigits } = parsed.output;

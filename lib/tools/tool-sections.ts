@@ -1,10 +1,13 @@
 import { TOOL_CATALOG, TOOL_CATEGORY_TITLES, TOOL_IDS, type ToolId } from '@/constants/tool-catalog';
 import { filterByQuery } from '@/lib/text-search';
 
+// Every tool is a calculator, so that word, complete or partly typed, does not narrow the search.
+const GENERIC_WORD = /\bcalc\w*/gi;
+
 export type ToolSection = { title: string; toolIds: ToolId[] };
 
 export function searchTools(query: string): ToolId[] {
-  return filterByQuery(TOOL_IDS, query, (toolId) => {
+  return filterByQuery(TOOL_IDS, query.replace(GENERIC_WORD, ''), (toolId) => {
     const { title, description, synonyms } = TOOL_CATALOG[toolId];
     return [title, description, ...synonyms];
   });

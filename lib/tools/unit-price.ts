@@ -32,7 +32,7 @@ export const unitPriceSchema = v.pipe(
   ),
 );
 
-export type UnitPriceInputs = v.InferInput<typeof unitPriceSchema>;
+export type UnitPriceInput = v.InferInput<typeof unitPriceSchema>;
 
 export type RankedProduct = {
   /** The position in the inputs. */
@@ -53,7 +53,7 @@ export type UnitPriceResult = {
 };
 
 /** Returns null unless two or more products have a price and a quantity. */
-export function compareUnitPrices(inputs: UnitPriceInputs): UnitPriceResult | null {
+export function compareUnitPrices(inputs: UnitPriceInput): UnitPriceResult | null {
   const parsed = v.safeParse(unitPriceSchema, inputs);
   if (!parsed.success) return null;
   const { products, comparisonUnit, currencyDigits } = parsed.output;

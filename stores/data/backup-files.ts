@@ -4,7 +4,7 @@ import {
   MAX_BACKUP_MEGABYTES,
   serializeBackup,
   summarizeBackup,
-  type BackupSummary,
+  type BackupOverview,
 } from '@/lib/backup/backup';
 import { BACKUP_ERROR_MESSAGES, parseBackup } from '@/lib/backup/parse-backup';
 import type { Result } from '@/lib/result';
@@ -15,7 +15,7 @@ import type { AppStores } from '../app-stores';
 export type CreatedBackup = { file: OutgoingFile; isComplete: boolean };
 
 /** A validated backup file. */
-export type PickedBackup = { text: string; summary: BackupSummary };
+export type PickedBackup = { text: string; summary: BackupOverview };
 
 /** Reads through the stores, so the backup includes changes whose write is failing. */
 export async function createBackup({ repository, records, sessionList }: AppStores): Promise<CreatedBackup> {

@@ -16,7 +16,7 @@ export type StorageStatus = {
   failedOperation: DataOperation | null;
 };
 
-/** Typed, validated access to storage. Every record in the app is read and written through it. */
+/** Typed, validated access to storage. Restore and erase bypass it and write to storage directly. */
 export type Repository = {
   status: StoreApi<StorageStatus>;
   /** Never rejects: an absent, corrupt or unreadable record yields its default. */

@@ -4,7 +4,7 @@ import { encodeRecord } from '@/lib/storage/record-codec';
 import { launchStores } from '../support/launch-stores';
 import { launchWithSessions, performCalculations, readSessions } from '../support/stored-content';
 
-const KEYS = [
+const STORAGE_KEYS = [
   'cleared:sample-0:0:0',
   'cleared:sample-0:0:1',
   'entitlement',
@@ -39,10 +39,10 @@ beforeAll(async () => {
 const getOtherRecords = (storedValues, key) => [...storedValues].filter(([other]) => !other.endsWith(key));
 
 test('the fault tests cover every stored record', () => {
-  expect([...values.keys()].sort()).toEqual(KEYS);
+  expect([...values.keys()].sort()).toEqual(STORAGE_KEYS);
 });
 
-describe.each(KEYS)('the record %s', (key) => {
+describe.each(STORAGE_KEYS)('the record %s', (key) => {
   test.each(Object.entries(DAMAGED_TEXTS))(
     'is copied when %s, and the others stay intact',
     async (_, damage) => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
-import { DARK_PALETTE, LIGHT_PALETTE, THEMES } from '@/constants/themes';
+import { DEFAULT_THEMES, THEMES } from '@/constants/themes';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { decodeRecord } from '@/lib/storage/record-codec';
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '@/lib/settings/settings';
@@ -32,8 +32,8 @@ beforeEach(() => useColorScheme.mockReturnValue('light'));
 
 describe('themes', () => {
   test.each([
-    ['light', LIGHT_PALETTE],
-    ['dark', DARK_PALETTE],
+    ['light', DEFAULT_THEMES.light.palette],
+    ['dark', DEFAULT_THEMES.dark.palette],
   ])('a fresh install follows a %s system', async (scheme, expectedPalette) => {
     useColorScheme.mockReturnValue(scheme);
     await openSettings();
@@ -87,7 +87,7 @@ describe('themes', () => {
   test('after a downgrade the default shows and the premium theme stays stored', async () => {
     const app = await openSettings({ settings: { themeId: 'neon' } });
     await pressLabel('Square');
-    expect(getSystemBackground()).toBe(LIGHT_PALETTE.background);
+    expect(getSystemBackground()).toBe(DEFAULT_THEMES.light.palette.background);
     expect(getStoredSettings(app).themeId).toBe('neon');
   });
 

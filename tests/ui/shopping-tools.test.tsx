@@ -1,7 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
+import { announceMessage } from '@/components/ui/announce-message';
+import { GERMAN_LOCALE, US_LOCALE } from '@/dev/fakes/fake-services';
 import { createToolRecords } from '@/dev/sample-data/tools';
 import { renderApp } from '../support/render-app';
+
+jest.mock('@/components/ui/announce-message');
 
 const getResult = () => screen.getByTestId('result-value');
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
@@ -15,6 +18,41 @@ test('the tip page spells out unequal shares', async () => {
   pressControl('button', 'Increase People');
   expect(screen.getByLabelText('1 person pays: $33.34')).toBeVisible();
   expect(screen.getByLabelText('2 people each pay: $33.33')).toBeVisible();
+});
+
+describe('the tip page', () => {
+  const url = '/tools?tool=tip';
+
+  test('accepts a pasted percent sign', async () => {
+    await renderApp({ url });
+    fireEvent.changeText(screen.getByDisplayValue('18'), '6.5%');
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '6.5' });
+  });
+
+  test.each([
+    ['increment', '18', '19'],
+    ['decrement', '18', '17'],
+    ['increment', '40', '40'],
+  ])('a screen reader’s %s moves the slider from %s to %s', async (actionName, tipPercent, expected) => {
+    await renderApp({ url, records: createToolRecords('tip', { tipPercent }) });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: expected });
+  });
+
+  test('announces the new value of a stepper', async () => {
+    await renderApp({ url });
+    pressControl('button', 'Increase People');
+    expect(announceMessage).toHaveBeenCalledWith('People: 2');
+  });
+});
+
+test.each([
+  ['fuel', 'Fuel price', '180'],
+  ['unit-price', 'Product 1 price', '349'],
+])('the %s page starts with a realistic price in yen', async (toolId, label, expected) => {
+  const locale = { ...US_LOCALE, regionCode: 'JP', currencyCode: 'JPY', measurementSystem: 'metric' };
+  await renderApp({ url: `/tools?tool=${toolId}`, services: { locale: { getLocale: () => locale } } });
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(expected);
 });
 
 describe('the discount page', () => {
@@ -64,6 +102,12 @@ describe('the unit price page', () => {
     await renderApp({ url });
     pressControl('button', 'Add a product');
     expect(screen.getByText('Product 2 is the better buy.')).toBeVisible();
+  });
+
+  test('starts with metric units in the United Kingdom', async () => {
+    const locale = { ...US_LOCALE, regionCode: 'GB', currencyCode: 'GBP' };
+    await renderApp({ url, services: { locale: { getLocale: () => locale } } });
+    expect(screen.getByText('£9.97 per kg')).toBeVisible();
   });
 
   test('names the cheapest product', async () => {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { announceMessage } from '@/components/ui/announce-message';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/constants/tokens';
@@ -46,6 +47,11 @@ export function SeriesChartCard({
     return `${getPointLabel(index).title}: ${amounts.join(', ')}.`;
   }
 
+  function stepToPoint(index: number): void {
+    setRequestedIndex(index);
+    announceMessage(describePoint(index));
+  }
+
   return (
     <BreakdownCard title={title}>
       <SeriesPlot
@@ -67,13 +73,13 @@ export function SeriesChartCard({
           icon="chevron-back"
           accessibilityLabel={`Previous ${period}`}
           disabled={selectedIndex === 0}
-          onPress={() => setRequestedIndex(selectedIndex - 1)}
+          onPress={() => stepToPoint(selectedIndex - 1)}
         />
         <IconButton
           icon="chevron-forward"
           accessibilityLabel={`Next ${period}`}
           disabled={selectedIndex === lastIndex}
-          onPress={() => setRequestedIndex(selectedIndex + 1)}
+          onPress={() => stepToPoint(selectedIndex + 1)}
         />
       </View>
       {series.map(({ label, amounts }, index) => (

@@ -6,7 +6,7 @@ import {
   type CompoundInterestResult,
 } from '@/lib/tools/compound-interest';
 import { MONTHS_PER_YEAR } from '@/lib/tools/finance/amortization';
-import { formatDuration, formatMonth } from '@/lib/tools/finance/periods';
+import { formatMonthCount, formatMonth } from '@/lib/tools/finance/periods';
 import { SeriesChartCard } from '../charts/SeriesChartCard';
 import { ShareChartCard } from '../charts/ShareChartCard';
 import { BreakdownCard, BreakdownRow } from '../shared/Breakdown';
@@ -39,7 +39,7 @@ export function CompoundInterestDetails({ input, result }: Props): ReactNode {
             initialSelection="last"
             getAxisLabel={(index) => formatMonth(today, getMonthOffset(index), 'year')}
             getPointLabel={(index) => ({
-              title: `After ${formatDuration(getMonthOffset(index))}`,
+              title: `After ${formatMonthCount(getMonthOffset(index))}`,
               subtitle: formatMonth(today, getMonthOffset(index)),
             })}
           />
@@ -68,7 +68,7 @@ function GoalCard({ input, result }: Props): ReactNode {
   const { formatMoney, formatPercent } = useFormatters();
   const { goalOptions } = result;
   if (!goalOptions) return null;
-  const target = `${formatMoney(input.goal)} in ${formatDuration(input.years * MONTHS_PER_YEAR)}`;
+  const target = `${formatMoney(input.goal)} in ${formatMonthCount(input.years * MONTHS_PER_YEAR)}`;
   const period = DEPOSIT_FREQUENCY_OPTIONS.find(({ value }) => value === input.depositsPerYear)?.label;
   const isReached = Number(result.futureValue) >= Number(input.goal);
   return (

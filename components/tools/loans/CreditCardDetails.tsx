@@ -7,7 +7,7 @@ import {
   SUGGESTED_PAYMENT_COUNT,
   type CreditCardPayoffResult,
 } from '@/lib/tools/credit-card-payoff';
-import { formatDuration, formatMonth } from '@/lib/tools/finance/periods';
+import { formatMonthCount, formatMonth } from '@/lib/tools/finance/periods';
 import { SeriesChartCard } from '../charts/SeriesChartCard';
 import { BreakdownCard } from '../shared/Breakdown';
 import { useFormatters } from '../shared/use-formatters';
@@ -36,7 +36,7 @@ export function CreditCardDetails({ result, onSelectPayment }: Props): ReactNode
         getAxisLabel={(index) => formatMonth(today, index)}
         getPointLabel={(index) => ({
           title: formatMonth(today, index),
-          subtitle: index === 0 ? 'Today' : `After ${formatDuration(index)}`,
+          subtitle: index === 0 ? 'Today' : `After ${formatMonthCount(index)}`,
         })}
       />
       {payoff.paymentCount > SUGGESTED_PAYMENT_COUNT && suggestion}

@@ -6,7 +6,7 @@ import {
   SUGGESTED_PAYMENT_COUNT,
   type CreditCardPayoffResult,
 } from '@/lib/tools/credit-card-payoff';
-import { formatDuration } from '@/lib/tools/finance/periods';
+import { formatMonthCount } from '@/lib/tools/finance/periods';
 import { DeferredContent } from '../charts/DeferredContent';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';
@@ -99,7 +99,7 @@ function CreditCardResult({ result, hasTarget }: ResultProps): ReactNode {
       />
     );
   }
-  const duration = payoff ? formatDuration(payoff.paymentCount) : undefined;
+  const duration = payoff ? formatMonthCount(payoff.paymentCount) : undefined;
   return (
     <ResultCard
       label="Time to pay off"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLocale } from '@/context/locale';
-import { formatDuration, formatMonth } from '@/lib/tools/finance/periods';
+import { formatMonthCount, formatMonth } from '@/lib/tools/finance/periods';
 import type { MortgageResult } from '@/lib/tools/mortgage';
 import { ShareChartCard } from '../charts/ShareChartCard';
 import { BreakdownCard, BreakdownRow } from '../shared/Breakdown';
@@ -38,7 +38,7 @@ export function MortgageDetails({ result }: Props): ReactNode {
       {Number(result.monthlyExtraPayment) > 0 && (
         <BreakdownCard title="With extra payments">
           <BreakdownRow label="Interest saved" value={formatMoney(result.interestSaved)} />
-          <BreakdownRow label="Time saved" value={formatDuration(result.monthsSaved)} />
+          <BreakdownRow label="Time saved" value={formatMonthCount(result.monthsSaved)} />
         </BreakdownCard>
       )}
       {result.isPmiRequired && <PmiCard result={result} />}

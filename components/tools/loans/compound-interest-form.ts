@@ -25,8 +25,8 @@ export const COMPOUND_INTEREST_FORM = defineToolForm({
     compoundsPerYear: v.picklist(COMPOUNDING_OPTIONS.map(({ value }) => value)),
     depositsPerYear: v.picklist(DEPOSIT_FREQUENCY_OPTIONS.map(({ value }) => value)),
   }),
-  getDefaults: () => ({
-    principal: '10000',
+  getDefaults: ({ scaleAmount }) => ({
+    principal: scaleAmount('10000'),
     annualRatePercent: '7',
     years: '20',
     compoundsPerYear: 12,

@@ -14,11 +14,11 @@ export const CREDIT_CARD_FORM = defineToolForm({
     v.transform((fields): CreditCardPayoffInput => fields),
     creditCardPayoffSchema,
   ),
-  getDefaults: () => ({
+  getDefaults: ({ scaleAmount }) => ({
     mode: 'payment',
-    balance: '6000',
+    balance: scaleAmount('6000'),
     aprPercent: '22.9',
-    monthlyPayment: '200',
+    monthlyPayment: scaleAmount('200'),
     targetMonths: '24',
   }),
 });

@@ -18,8 +18,8 @@ export const MORTGAGE_FORM = defineToolForm({
     v.transform((fields): MortgageInput => ({ ...fields, termMonths: fields.termYears * MONTHS_PER_YEAR })),
     mortgageSchema,
   ),
-  getDefaults: () => ({
-    homePrice: '450000',
+  getDefaults: ({ scaleAmount }) => ({
+    homePrice: scaleAmount('450000'),
     downPaymentUnit: 'percent',
     downPayment: '',
     downPaymentPercent: '20',

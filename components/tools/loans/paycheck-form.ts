@@ -35,11 +35,12 @@ export const PAYCHECK_FORM = defineToolForm({
     v.transform((fields): PaycheckInput => fields),
     paycheckSchema,
   ),
-  getDefaults: ({ regionCode }) => ({
+  getDefaults: ({ regionCode, scaleAmount }) => ({
     taxMode: regionCode === 'US' ? 'us' : 'flat',
     payType: 'salary',
-    annualSalary: '60000',
-    hourlyRate: '25',
+    // The US tax mode is in dollars, whatever the currency.
+    annualSalary: regionCode === 'US' ? '60000' : scaleAmount('60000'),
+    hourlyRate: regionCode === 'US' ? '25' : scaleAmount('25'),
     hoursPerWeek: '40',
     overtimeHoursPerWeek: '',
     periodsPerYear: regionCode === 'US' ? 26 : 12,

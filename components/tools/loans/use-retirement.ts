@@ -7,11 +7,11 @@ import { useToolForm } from '../shared/use-tool-form';
 const RETIREMENT_FORM = defineToolForm({
   toolId: 'retirement',
   schema: retirementSchema,
-  getDefaults: () => ({
+  getDefaults: ({ scaleAmount }) => ({
     currentAge: '30',
     retirementAge: '65',
-    salary: '75000',
-    currentBalance: '25000',
+    salary: scaleAmount('75000'),
+    currentBalance: scaleAmount('25000'),
     contributionPercent: '10',
     annualReturnPercent: '6',
     matchPercent: '50',

@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { PaletteContext, usePalette } from '@/context/palette';
-import { filterByQuery } from '@/lib/text-search';
+import { rankByQuery } from '@/lib/text-search';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 const MAX_VISIBLE_OPTION_COUNT = 40;
@@ -47,7 +47,7 @@ export function OptionPickerDialog<Value>(props: Props<Value>): ReactNode {
 
 function OptionPickerPanel<Value>({ title, options, value, onSelect, onClose }: Props<Value>): ReactNode {
   const [query, setQuery] = useState('');
-  const matches = filterByQuery(options, query, (option) => [
+  const matches = rankByQuery(options, query, (option) => [
     option.label,
     option.shortLabel,
     option.description,

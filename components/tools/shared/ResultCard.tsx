@@ -13,7 +13,7 @@ import { useSendToCalculator } from '@/context/sessions';
 import { Decimal } from '@/lib/decimal';
 import { NO_VALUE } from './use-formatters';
 import { usePageLayout } from './use-page-layout';
-import { useResultAnnouncement } from './use-result-announcement';
+import { useToolAnnouncement } from './use-tool-announcement';
 
 export type Statistic = { label: string; value: string };
 
@@ -47,7 +47,7 @@ export function ResultCard({
 }: Props): ReactNode {
   const { isShort } = usePageLayout();
   const isCollapsed = useKeyboardState((keyboard) => isShort && keyboard.isVisible);
-  useResultAnnouncement(value === NO_VALUE ? message : `${label}: ${value}`);
+  useToolAnnouncement(value === NO_VALUE ? message : `${label}: ${value}`);
   return (
     <GradientCard testID="result-card" style={[styles.card, isShort && styles.shortCard]}>
       <View>

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TARGET_SIZE } from '@/constants/tokens';
 import { usePalette } from '@/context/palette';
 import { Decimal } from '@/lib/decimal';
@@ -8,6 +8,9 @@ import type { Field } from '@/lib/tools/form/fields';
 import { useIsPageActive } from './carousel-context';
 import { FieldFrame } from './FieldFrame';
 import { PagingLock } from './PagingLock';
+import { useFormatters } from './use-formatters';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
   label: string;
@@ -31,7 +34,13 @@ export function SliderField({
 }: Props): ReactNode {
   const palette = usePalette();
   const isPageActive = useIsPageActive();
+  const { formatDecimal } = useFormatters();
   const value = Math.min(max, Math.max(min, Number(field.value) || min));
+
+  function setPosition(position: number): void {
+    field.onChange(new Decimal(position).toNearest(step).clamp(min, max).toString());
+  }
+
   return (
     <FieldFrame
       label={label}
@@ -40,23 +49,35 @@ export function SliderField({
       error={isLabelHidden ? undefined : field.error}
     >
       <PagingLock>
-        <Slider
+        {/* The library's Slider does not forward onAccessibilityAction, so this view is the accessible control. */}
+        <View
+          accessible
+          accessibilityRole="adjustable"
           accessibilityLabel={label}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={Math.round(value)}
-          aria-valuetext={valueText}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          tapToSeek
-          onValueChange={(position) => field.onChange(new Decimal(position).toNearest(step).toString())}
-          minimumTrackTintColor={palette.accent}
-          maximumTrackTintColor={palette.inputBorder}
-          thumbTintColor={palette.accent}
-          style={isPageActive ? styles.slider : styles.offScreenSlider}
-        />
+          aria-valuetext={valueText ?? formatDecimal(value)}
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            setPosition(nativeEvent.actionName === 'increment' ? value + step : value - step)
+          }
+        >
+          <View aria-hidden>
+            <Slider
+              value={value}
+              minimumValue={min}
+              maximumValue={max}
+              step={step}
+              tapToSeek
+              onValueChange={setPosition}
+              minimumTrackTintColor={palette.accent}
+              maximumTrackTintColor={palette.inputBorder}
+              thumbTintColor={palette.accent}
+              style={isPageActive ? styles.slider : styles.offScreenSlider}
+            />
+          </View>
+        </View>
       </PagingLock>
     </FieldFrame>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { announceMessage } from '@/components/ui/announce-message';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { SPACE } from '@/constants/tokens';
@@ -20,7 +21,9 @@ export function StepperField({ label, field, step = 1 }: Props): ReactNode {
   const valueText = isNumber ? formatDecimal(value) : NO_VALUE;
 
   function changeBy(amount: number): void {
-    field.onChange(value.plus(amount).toNearest(step).clamp(min, max).toString());
+    const nextValue = value.plus(amount).toNearest(step).clamp(min, max);
+    field.onChange(nextValue.toString());
+    announceMessage(`${label}: ${formatDecimal(nextValue)}`);
   }
 
   return (

@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentStyles, ScrollContent } from '@/components/ui/ScrollContent';
 import { MAX_CONTENT_WIDTH, SPACE } from '@/constants/tokens';
+import { usePalette } from '@/context/palette';
 import { ToolPageFooter } from './ToolPageFooter';
 import { usePageLayout } from './use-page-layout';
+
+// Keeps the focused field and its message above the action bar.
+const STICKY_BAR_CLEARANCE = 128;
 
 type Props = {
   /** Stays in view above the scrolling inputs, or beside them in landscape. */
   result?: ReactNode;
-  /** Stays in view below the scrolling inputs. */
+  /** Stays in view below the scrolling inputs, and in portrait above the keyboard. */
   actions?: ReactNode;
   /** False hides "Reset to defaults", which empties the tool's stored values. */
   isResettable?: boolean;
@@ -17,6 +23,8 @@ type Props = {
 
 export function ToolPage({ result, actions, isResettable = true, children }: Props): ReactNode {
   const isSideBySide = usePageLayout().isSideBySide && result !== undefined;
+  // In landscape the keyboard leaves no room for both a field and the bar.
+  const hasStickyActions = actions !== undefined && !isSideBySide;
   return (
     <View style={[styles.page, isSideBySide && styles.sideBySide]}>
       {result !== undefined && (
@@ -31,13 +39,30 @@ export function ToolPage({ result, actions, isResettable = true, children }: Pro
         </ScrollView>
       )}
       <View style={styles.inputs}>
-        <ScrollContent style={styles.scrollView}>
+        <ScrollContent
+          style={styles.scrollView}
+          {...(hasStickyActions && { bottomOffset: STICKY_BAR_CLEARANCE })}
+        >
           {children}
           <ToolPageFooter isResettable={isResettable} />
         </ScrollContent>
-        {actions && <View style={[contentStyles.column, styles.bar]}>{actions}</View>}
+        {actions && <ActionBar isSticky={hasStickyActions}>{actions}</ActionBar>}
       </View>
     </View>
+  );
+}
+
+function ActionBar({ isSticky, children }: { isSticky: boolean; children: ReactNode }): ReactNode {
+  const { background } = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      enabled={isSticky}
+      offset={{ opened: insets.bottom }}
+      style={isSticky && { backgroundColor: background }}
+    >
+      <View style={[contentStyles.column, styles.bar]}>{children}</View>
+    </KeyboardStickyView>
   );
 }
 

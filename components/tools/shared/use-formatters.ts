@@ -5,7 +5,7 @@ import {
   formatCompactMoney,
   formatMoney,
   getCurrency,
-  type Currency,
+  type CurrencyFormat,
 } from '@/lib/number-format/format-money';
 import { formatNumber } from '@/lib/number-format/format-number';
 
@@ -34,7 +34,7 @@ function formatOptional(value: OptionalValue, format: (value: DecimalValue) => s
   return value === null || value === undefined ? NO_VALUE : format(value);
 }
 
-export function useCurrency(): Currency {
+export function useCurrency(): CurrencyFormat {
   const { languageTag, currencyCode } = useLocale();
   return getCurrency(languageTag, currencyCode);
 }

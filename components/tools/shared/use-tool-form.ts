@@ -1,6 +1,7 @@
 import type * as v from 'valibot';
 import { useLocale } from '@/context/locale';
 import { useRecord } from '@/context/stores';
+import { Decimal } from '@/lib/decimal';
 import { createFields, type Fields } from '@/lib/tools/form/fields';
 import type { ToolFormDefinition } from '@/lib/tools/form/form-definition';
 import { restoreValues } from '@/lib/tools/form/restore-values';
@@ -31,7 +32,11 @@ export function useToolForm<Schema extends v.GenericSchema, Values extends Recor
   const currencyDigits = useCurrency().digits;
   const record = useRecord(defineToolRecord(toolId));
 
-  const defaults = getDefaults({ measurementSystem, regionCode: device.regionCode });
+  const defaults = getDefaults({
+    measurementSystem,
+    regionCode: device.regionCode,
+    scaleAmount: (amount) => (currencyDigits === 0 ? Decimal.mul(amount, 100).toString() : amount),
+  });
   const values = restoreValues(schema, defaults, record.data.values);
   const hiddenValues = Object.fromEntries((getHiddenFields?.(values) ?? []).map((name) => [name, undefined]));
   const { inputs, errors } = validateValues(

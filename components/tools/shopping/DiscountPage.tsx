@@ -19,8 +19,8 @@ import { useToolForm } from '../shared/use-tool-form';
 const DISCOUNT_FORM = defineToolForm({
   toolId: 'discount',
   schema: v.object({ ...discountSchema.entries, hasFreeItems: v.boolean() }),
-  getDefaults: () => ({
-    price: '80',
+  getDefaults: ({ scaleAmount }) => ({
+    price: scaleAmount('80'),
     discountPercents: ['25'],
     amountOff: '',
     taxPercent: '',

@@ -42,16 +42,19 @@ const REGIONAL_DEFAULTS = {
 const FUEL_FORM = defineToolForm({
   toolId: 'fuel',
   schema: fuelSchema,
-  getDefaults: ({ measurementSystem, regionCode }) => ({
-    ...REGIONAL_DEFAULTS[
-      measurementSystem === 'imperial' && regionCode === 'GB' ? 'british' : measurementSystem
-    ],
-    distance: '300',
-    isRoundTrip: false,
-    reservePercent: '',
-    tolls: '',
-    personCount: '1',
-  }),
+  getDefaults: ({ measurementSystem, regionCode, scaleAmount }) => {
+    const isBritish = measurementSystem === 'imperial' && regionCode === 'GB';
+    const regionalDefaults = REGIONAL_DEFAULTS[isBritish ? 'british' : measurementSystem];
+    return {
+      ...regionalDefaults,
+      fuelPrice: scaleAmount(regionalDefaults.fuelPrice),
+      distance: '300',
+      isRoundTrip: false,
+      reservePercent: '',
+      tolls: '',
+      personCount: '1',
+    };
+  },
 });
 
 const DISTANCE_OPTIONS = [

@@ -19,7 +19,13 @@ import { ShareRows } from './ShareRows';
 const TIP_FORM = defineToolForm({
   toolId: 'tip',
   schema: tipSchema,
-  getDefaults: () => ({ bill: '64', tipPercent: '18', personCount: '1', includedTax: '', roundUp: 'none' }),
+  getDefaults: ({ scaleAmount }) => ({
+    bill: scaleAmount('64'),
+    tipPercent: '18',
+    personCount: '1',
+    includedTax: '',
+    roundUp: 'none',
+  }),
 });
 
 const TIP_PRESETS = ['10', '15', '18', '20'];

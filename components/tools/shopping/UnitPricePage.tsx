@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useLocale } from '@/context/locale';
-import { getUnit } from '@/lib/tools/convert-measure';
+import { findUnit } from '@/lib/tools/convert-measure';
 import { defineToolForm } from '@/lib/tools/form/form-definition';
 import {
   ALL_PRODUCT_UNITS,
   DEFAULT_UNITS,
   getMeasure,
+  getProductUnitSystem,
   PRODUCT_UNITS,
   type Measure,
 } from '@/lib/tools/product-units';
@@ -23,13 +24,14 @@ import { getDefaultProductName, ProductCard } from './ProductCard';
 const UNIT_PRICE_FORM = defineToolForm({
   toolId: 'unit-price',
   schema: unitPriceSchema,
-  getDefaults: ({ measurementSystem }) => {
-    const { productUnit: unit, comparisonUnit } = DEFAULT_UNITS[measurementSystem].weight;
-    const isMetric = measurementSystem === 'metric';
+  getDefaults: ({ measurementSystem, regionCode, scaleAmount }) => {
+    const system = getProductUnitSystem(measurementSystem, regionCode);
+    const { productUnit: unit, comparisonUnit } = DEFAULT_UNITS[system].weight;
+    const isMetric = system === 'metric';
     return {
       products: [
-        { name: '', price: '3.49', quantity: isMetric ? '350' : '12', unit },
-        { name: '', price: '4.99', quantity: isMetric ? '600' : '20', unit },
+        { name: '', price: scaleAmount('3.49'), quantity: isMetric ? '350' : '12', unit },
+        { name: '', price: scaleAmount('4.99'), quantity: isMetric ? '600' : '20', unit },
       ],
       comparisonUnit,
     };
@@ -46,12 +48,13 @@ const MEASURE_OPTIONS = [
 export function UnitPricePage(): ReactNode {
   const { values, inputs, fields, error, setValues } = useToolForm(UNIT_PRICE_FORM);
   const { formatUnitPrice, formatCompactMoney, formatPercent } = useFormatters();
-  const defaultUnits = DEFAULT_UNITS[useLocale().measurementSystem];
+  const { measurementSystem, device } = useLocale();
+  const defaultUnits = DEFAULT_UNITS[getProductUnitSystem(measurementSystem, device.regionCode)];
   const result = inputs && compareUnitPrices(inputs);
   const [best, runnerUp] = result?.ranking ?? [];
   const { products } = fields;
   const measure = getMeasure(values.comparisonUnit) ?? 'weight';
-  const unitSymbol = getUnit(ALL_PRODUCT_UNITS, values.comparisonUnit).symbol;
+  const unitSymbol = findUnit(ALL_PRODUCT_UNITS, values.comparisonUnit).symbol;
   const unitOptions = PRODUCT_UNITS[measure].map(({ id, name, symbol }) => ({
     value: id,
     label: name,

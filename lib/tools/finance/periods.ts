@@ -14,7 +14,7 @@ export function formatMonth(
 }
 
 /** `8 months`, `3 years` or `3 yr 9 mo`. */
-export function formatDuration(monthCount: number): string {
+export function formatMonthCount(monthCount: number): string {
   const years = Math.floor(monthCount / MONTHS_PER_YEAR);
   const months = monthCount % MONTHS_PER_YEAR;
   if (years === 0) return months === 1 ? '1 month' : `${months} months`;

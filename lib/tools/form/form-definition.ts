@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
 import type { ToolId } from '@/constants/tool-catalog';
+import type { MeasurementSystem } from '../units/unit';
 
 type PropertyName<Input> = Input extends unknown ? keyof Input : never;
 type PropertyValue<Input, Name> = Input extends unknown ? Input[Name & keyof Input] : never;
@@ -18,7 +19,12 @@ export type FormValues<Input> = {
   [Name in PropertyName<Input> & string]: FormValue<Exclude<PropertyValue<Input, Name>, undefined>>;
 };
 
-export type FormContext = { measurementSystem: 'metric' | 'imperial'; regionCode: string | null };
+export type FormContext = {
+  measurementSystem: MeasurementSystem;
+  regionCode: string | null;
+  /** Adapts a default amount to the currency: 3.49 becomes 349 in a currency without decimals. */
+  scaleAmount: (amount: string) => string;
+};
 
 export type ToolFormDefinition<Schema extends v.GenericSchema, Values, Defaults = Values> = {
   toolId: ToolId;

@@ -35,3 +35,5 @@ export function convertQuantity(value: DecimalValue, fromUnit: Unit, toUnit: Uni
   const quotient = toUnit.isReciprocal ? divisor.div(dividend) : dividend.div(divisor);
   return quotient.minus(toUnit.offset ?? 0);
 }
+
+export type MeasurementSystem = 'metric' | 'imperial';

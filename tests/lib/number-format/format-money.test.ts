@@ -46,3 +46,14 @@ test.each([
 ])('abbreviates %s', (amount, expected) => {
   expect(formatAbbreviatedMoney(amount, DOLLARS)).toBe(expected);
 });
+
+test.each([
+  ['45000', '₹45K'],
+  ['5000000', '₹50L'],
+  ['9999000', '₹1Cr'],
+  ['1250000000', '₹125Cr'],
+  ['2e12', '₹2L\u00A0Cr'],
+])('abbreviates %s in the Indian number format', (amount, expected) => {
+  const rupees = { currency: getCurrency('en-IN', 'INR'), numberFormat: NUMBER_FORMATS.indian };
+  expect(formatAbbreviatedMoney(amount, rupees)).toBe(expected);
+});

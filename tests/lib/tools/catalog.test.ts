@@ -35,9 +35,19 @@ test.each([
   ['401(K)', ['retirement']],
   ['  Split   BILL ', ['tip']],
   ['petrol', ['fuel']],
+  ['tip calculator', ['tip']],
+  ['tip calcu', ['tip']],
+  ['tips', ['tip']],
+  ['mortgages', ['mortgage']],
+  ['loans', ['mortgage', 'auto-loan', 'credit-card-payoff']],
+  ['salaries', ['paycheck']],
   ['.*', []],
 ])('searching for %j finds %j', (query, toolIds) => {
   expect(searchTools(query)).toEqual(toolIds);
+});
+
+test('searching for "date calculator" finds the date tool', () => {
+  expect(searchTools('date calculator')).toContain('date');
 });
 
 test.each([

@@ -1,6 +1,6 @@
 /** @jest-environment ./tests/support/time-zone-environment.js */
 import fc from 'fast-check';
-import { parseCalendarDate, toCalendarDate } from '@/lib/tools/calendar-date';
+import { toLocalNoon, toCalendarDate } from '@/lib/tools/calendar-date';
 import { calculateDateDifference, calculateDateOffset } from '@/lib/tools/date';
 
 const MS_PER_DAY = 86_400_000;
@@ -154,7 +154,7 @@ describe.each(TIME_ZONES)('in %s', (timeZone) => {
   it('reads a stored date back unchanged', () => {
     const dates = fc.oneof(fc.constant('2018-11-04'), dayNumberArbitrary.map(fromDayNumber));
     fc.assert(
-      fc.property(dates, (date) => toCalendarDate(parseCalendarDate(date)) === date),
+      fc.property(dates, (date) => toCalendarDate(toLocalNoon(date)) === date),
       { seed: 6 },
     );
   });

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { advanceTime } from '../../support/render-app';
 import {
   enterText,
@@ -74,11 +74,36 @@ test('remembers the units of a category across a relaunch', async () => {
 });
 
 test('reads, shows and copies German numbers', async () => {
-  const { services } = await renderTool('unit-converter', {}, GERMAN_SERVICES);
+  const { services } = await renderTool(
+    'unit-converter',
+    { fromUnit: 'mile', toUnit: 'kilometer' },
+    GERMAN_SERVICES,
+  );
   enterText('Value', '1.000,5');
   pressButton('Copy result');
   await advanceTime();
 
   expect(getHeadline()).toHaveTextContent('1.610,14867');
   expect(services.clipboard.text).toBe('1610,148672');
+});
+
+test.each([
+  ['g', 'Gram'],
+  ['l', 'Liter'],
+  ['meters', 'Meter'],
+])('lists the exact match of %j first', async (query, unitName) => {
+  await renderTool('unit-converter');
+  pressButton('Search all units');
+  enterText('Search', query);
+
+  const [firstOption] = screen.getAllByRole('radio', { name: / · / });
+  expect(within(firstOption).getByText(unitName)).toBeOnTheScreen();
+});
+
+test('converts from metric units by default on a metric device', async () => {
+  await renderTool('unit-converter', {}, GERMAN_SERVICES);
+  expect(screen.getByRole('button', { name: 'From: Kilometer' })).toBeOnTheScreen();
+
+  selectCategory('Weight');
+  expect(screen.getByRole('button', { name: 'From: Kilogram' })).toBeOnTheScreen();
 });

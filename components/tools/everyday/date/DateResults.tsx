@@ -4,7 +4,7 @@ import { ShareChartCard } from '../../charts/ShareChartCard';
 import { BreakdownCard, BreakdownRow } from '../../shared/Breakdown';
 import { ResultCard } from '../../shared/ResultCard';
 import { NO_VALUE, useFormatters } from '../../shared/use-formatters';
-import { formatDate, formatDuration, formatWeekday } from './date-text';
+import { formatDate, formatUnitCounts, formatWeekday } from './date-text';
 
 export function DifferenceResult({ result }: { result: DateDifference | null }): ReactNode {
   const { formatDecimal } = useFormatters();
@@ -15,7 +15,7 @@ export function DifferenceResult({ result }: { result: DateDifference | null }):
       decimalValue={result?.totalDays.toString()}
       message={
         result &&
-        formatDuration({ year: result.years, month: result.months, day: result.days }, formatDecimal)
+        formatUnitCounts({ year: result.years, month: result.months, day: result.days }, formatDecimal)
       }
       statistics={[
         {
@@ -36,11 +36,11 @@ export function DifferenceDetails({ result }: { result: DateDifference }): React
       <BreakdownCard title="In other units">
         <BreakdownRow
           label="Months"
-          value={formatDuration({ month: result.totalMonths, day: result.days }, formatDecimal)}
+          value={formatUnitCounts({ month: result.totalMonths, day: result.days }, formatDecimal)}
         />
         <BreakdownRow
           label="Weeks"
-          value={formatDuration({ week: result.totalWeeks, day: result.daysAfterWeeks }, formatDecimal)}
+          value={formatUnitCounts({ week: result.totalWeeks, day: result.daysAfterWeeks }, formatDecimal)}
         />
         <BreakdownRow label="Hours" value={formatDecimal(result.totalHours)} />
         <BreakdownRow label="Minutes" value={formatDecimal(result.totalMinutes)} />

@@ -1,17 +1,17 @@
 import { format } from 'date-fns/format';
-import { parseCalendarDate } from '@/lib/tools/calendar-date';
+import { toLocalNoon } from '@/lib/tools/calendar-date';
 
 /** `Jan 22, 2027`. A month name reads the same in regions that write the day first. */
 export function formatDate(calendarDate: string): string {
-  return format(parseCalendarDate(calendarDate), 'MMM d, y');
+  return format(toLocalNoon(calendarDate), 'MMM d, y');
 }
 
 export function formatWeekday(calendarDate: string): string {
-  return format(parseCalendarDate(calendarDate), 'EEEE');
+  return format(toLocalNoon(calendarDate), 'EEEE');
 }
 
 /** Joins the counts that are not zero: `{ year: 0, month: 4, day: 1 }` is `4 months, 1 day`. */
-export function formatDuration(
+export function formatUnitCounts(
   countsByUnit: Record<string, number>,
   formatCount: (count: number) => string,
 ): string {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/context/locale';
 import { roundForDisplay } from '@/lib/number-format/format-number';
 import { convertUnit } from '@/lib/tools/unit-converter';
 import { getCategoryId, getUnit, UNIT_CATEGORIES } from '@/lib/tools/units/unit-categories';
@@ -26,6 +27,7 @@ const DIGIT_COUNT = 9;
 
 export function UnitConverterPage(): ReactNode {
   const { values, inputs, fields, setValues } = useToolForm(UNIT_CONVERTER_FORM);
+  const { measurementSystem } = useLocale();
   const formatValue = useReadableFormat(DIGIT_COUNT);
   const result = inputs && convertUnit(inputs);
   const [fromUnit, toUnit] = [getUnit(values.fromUnit), getUnit(values.toUnit)];
@@ -61,7 +63,10 @@ export function UnitConverterPage(): ReactNode {
             <PickerField
               label="Category"
               isLabelHidden
-              field={{ value: categoryId, onChange: (id) => setValues(selectCategory(values, id)) }}
+              field={{
+                value: categoryId,
+                onChange: (id) => setValues(selectCategory(values, id, measurementSystem)),
+              }}
               options={CATEGORY_OPTIONS}
             />
           </View>

@@ -51,7 +51,7 @@ export function getUnitOptions(categoryId: UnitCategoryId): PickerOption<string>
     value: unit.id,
     label: unit.name,
     description: unit.symbol,
-    synonyms: getSynonyms(unit),
+    synonyms: [unit.symbol, ...getSynonyms(unit)],
   }));
 }
 

@@ -1,7 +1,7 @@
 import { formatNumber } from '@/lib/number-format/format-number';
 import { NUMBER_FORMATS } from '@/lib/number-format/number-format';
 import { calculateAutoLoan } from '@/lib/tools/auto-loan';
-import { formatDuration, formatMonth } from '@/lib/tools/finance/periods';
+import { formatMonthCount, formatMonth } from '@/lib/tools/finance/periods';
 import { getScheduleLayout } from '@/lib/tools/finance/schedule-layout';
 import { createLoanTables, createScheduleCsv } from '@/lib/tools/finance/schedule-table';
 
@@ -23,7 +23,7 @@ test.each([
   [36, '3 years'],
   [45, '3 yr 9 mo'],
 ])('%i months read as %s', (monthCount, expected) => {
-  expect(formatDuration(monthCount)).toBe(expected);
+  expect(formatMonthCount(monthCount)).toBe(expected);
 });
 
 test('a partial last year ends at the last payment', () => {

@@ -5,7 +5,7 @@ import { useIsPageActive } from './carousel-context';
 const ANNOUNCEMENT_DELAY_MS = 800;
 
 /** Has the screen reader speak the visible page's result once it has stopped changing. */
-export function useResultAnnouncement(result: string | null | undefined): void {
+export function useToolAnnouncement(result: string | null | undefined): void {
   const isPageActive = useIsPageActive();
   const announce = useEffectEvent(() => {
     if (result && isPageActive) announceMessage(result);

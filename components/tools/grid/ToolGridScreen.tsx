@@ -17,7 +17,7 @@ import { ToolTile } from './ToolTile';
 
 const MIN_TILE_WIDTH = 140;
 
-export function AllToolsScreen(): ReactNode {
+export function ToolGridScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const { data: preferences, update } = useRecord(TOOL_PREFERENCES_RECORD);
   const selectTool = useSelectTool();
