@@ -41,6 +41,13 @@ export function findMalformedAmounts(result: unknown) {
   return Object.values(result ?? {}).flatMap(findMalformedAmounts);
 }
 
+export function expectWellFormedAmounts(resultArbitrary) {
+  fc.assert(
+    fc.property(resultArbitrary, (result) => findMalformedAmounts(result).length === 0),
+    PROPERTY_OPTIONS,
+  );
+}
+
 /** Maps each field that `schema` rejects to its first message. */
 export function getFieldMessages(schema, input) {
   const { nested = {} } = v.flatten(v.safeParse(schema, input).issues ?? []);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { parseKeySequence } from '@/dev/key-sequence';
@@ -42,11 +42,6 @@ export async function longPressKey(keyId) {
 }
 
 export const getDisplayValue = () => screen.getByTestId('display-value').props.children;
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 export function getSlotLabels() {
   return screen.getAllByRole('radio', { name: /^Slot \d:/ }).map((slot) => slot.props.accessibilityLabel);

@@ -19,11 +19,6 @@ export async function fillFields(textByLabel) {
   }
 }
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 export function getResult() {
   return screen.getByTestId('result-value');
 }

@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { createFakeFiles } from '@/dev/fakes/fake-files';
 import { createSeededStorage } from '@/dev/fakes/memory-storage';
 import { createSampleEntries, createSessionRecords } from '@/dev/sample-data/sessions';
-import { pressAndSettle } from '../support/data-actions';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 import { createBackupText, launchWithSessions } from '../support/stored-content';
 
@@ -26,7 +26,7 @@ async function showCalculator() {
 describe('Save a backup', () => {
   test('shares one JSON file with the data', async () => {
     const { files } = await openSettings();
-    await pressAndSettle(/^Save a backup/);
+    await pressControl(/^Save a backup/);
     expect(files.sharedFiles).toMatchObject([
       { name: expect.stringMatching(/^Sumdeck backup [\d-]{10}\.json$/) },
     ]);
@@ -36,7 +36,7 @@ describe('Save a backup', () => {
   test('reports a file that cannot be shared', async () => {
     const { files } = await openSettings();
     jest.spyOn(files, 'shareFile').mockRejectedValue(new Error('Disk full'));
-    await pressAndSettle(/^Save a backup/);
+    await pressControl(/^Save a backup/);
     expect(screen.getByTestId('toast')).toHaveTextContent(/Couldn’t share the file/);
   });
 
@@ -44,10 +44,10 @@ describe('Save a backup', () => {
     const storage = createSeededStorage(RECORDS);
     storage.unreadableKeys.add('templates');
     const { services } = await renderApp({ url: '/settings', services: { storage } });
-    await pressAndSettle(/^Save a backup/);
+    await pressControl(/^Save a backup/);
     expect(screen.getByText('Save an incomplete backup?')).toBeOnTheScreen();
     expect(services.files.sharedFiles).toHaveLength(0);
-    await pressAndSettle('Save');
+    await pressControl('Save');
     expect(services.files.sharedFiles).toHaveLength(1);
   });
 });
@@ -55,7 +55,7 @@ describe('Save a backup', () => {
 describe('Restore a backup', () => {
   test('shows what the file holds', async () => {
     await openSettings();
-    await pressAndSettle(/^Restore a backup/);
+    await pressControl(/^Restore a backup/);
     expect(screen.getByLabelText('Restore this backup?')).toHaveTextContent(
       /Sessions2History entries123Templates0/,
     );
@@ -63,8 +63,8 @@ describe('Restore a backup', () => {
 
   test('shows the restored data on the calculator', async () => {
     await openSettings();
-    await pressAndSettle(/^Restore a backup/);
-    await pressAndSettle('Restore');
+    await pressControl(/^Restore a backup/);
+    await pressControl('Restore');
     expect(screen.getByTestId('toast')).toHaveTextContent(/Backup restored/);
     await showCalculator();
     expect(screen.getByText('Kitchen')).toBeOnTheScreen();
@@ -73,28 +73,28 @@ describe('Restore a backup', () => {
 
   test('changes nothing when the user declines', async () => {
     const { storage } = await openSettings();
-    await pressAndSettle(/^Restore a backup/);
-    await pressAndSettle('Cancel');
+    await pressControl(/^Restore a backup/);
+    await pressControl('Cancel');
     expect(storage.writes).toEqual([]);
   });
 
   test('shows no dialog when the picker is canceled', async () => {
     await openSettings(null);
-    await pressAndSettle(/^Restore a backup/);
+    await pressControl(/^Restore a backup/);
     expect(screen.getByRole('button', { name: /^Restore a backup/, busy: false })).toBeOnTheScreen();
   });
 
   test('names the cause for a file that is not a backup', async () => {
     await openSettings('Date,Result');
-    await pressAndSettle(/^Restore a backup/);
+    await pressControl(/^Restore a backup/);
     expect(screen.getByText(/This file isn’t a Sumdeck backup/)).toBeOnTheScreen();
   });
 
   test('is busy and cannot be canceled while it runs', async () => {
     const { files } = await openSettings();
     jest.spyOn(files, 'writeStagedBackup').mockReturnValue(new Promise(() => {}));
-    await pressAndSettle(/^Restore a backup/);
-    await pressAndSettle('Restore');
+    await pressControl(/^Restore a backup/);
+    await pressControl('Restore');
     expect(screen.getByRole('button', { name: 'Restoring…', busy: true })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
   });
@@ -102,19 +102,19 @@ describe('Restore a backup', () => {
   test('reports that nothing changed when storage is full', async () => {
     const { storage } = await openSettings();
     storage.remainingWriteCount = 0;
-    await pressAndSettle(/^Restore a backup/);
-    await pressAndSettle('Restore');
+    await pressControl(/^Restore a backup/);
+    await pressControl('Restore');
     expect(screen.getByText(/Nothing was changed/)).toBeOnTheScreen();
   });
 
   test('blocks the app after a write fails midway, until a retry finishes it', async () => {
     const { storage } = await openSettings();
     storage.remainingWriteCount = 3;
-    await pressAndSettle(/^Restore a backup/);
-    await pressAndSettle('Restore');
+    await pressControl(/^Restore a backup/);
+    await pressControl('Restore');
     expect(screen.getByText('The restore isn’t finished')).toBeOnTheScreen();
     storage.remainingWriteCount = Infinity;
-    await pressAndSettle('Try again');
+    await pressControl('Try again');
     await showCalculator();
     expect(screen.getByText('Kitchen')).toBeOnTheScreen();
   });
@@ -123,8 +123,8 @@ describe('Restore a backup', () => {
 describe('Erase all data', () => {
   test('shows a new session after the confirmation', async () => {
     await openSettings();
-    await pressAndSettle(/^Erase all data/);
-    await pressAndSettle('Erase');
+    await pressControl(/^Erase all data/);
+    await pressControl('Erase');
     expect(screen.getByTestId('toast')).toHaveTextContent(/All data erased/);
     await showCalculator();
     expect(screen.getByText('Main')).toBeOnTheScreen();
@@ -132,16 +132,16 @@ describe('Erase all data', () => {
 
   test('changes nothing when the user declines', async () => {
     const { storage } = await openSettings();
-    await pressAndSettle(/^Erase all data/);
-    await pressAndSettle('Cancel');
+    await pressControl(/^Erase all data/);
+    await pressControl('Cancel');
     expect(storage.writes).toEqual([]);
   });
 
   test('reports storage that refuses every write', async () => {
     const { storage } = await openSettings();
     storage.remainingWriteCount = 0;
-    await pressAndSettle(/^Erase all data/);
-    await pressAndSettle('Erase');
+    await pressControl(/^Erase all data/);
+    await pressControl('Erase');
     expect(screen.getByText('Couldn’t erase your data')).toBeOnTheScreen();
   });
 });

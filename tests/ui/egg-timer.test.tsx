@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Vibration } from 'react-native';
 import { useRecord, useStores } from '@/context/stores';
 import { createFakeNotifications } from '@/dev/fakes/fake-notifications';
-import { pressLabel } from '../support/press-label';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 
 // Screens, tool pages and the calculator's parts all call one of these hooks, so the calls count their renders.
@@ -21,7 +21,7 @@ async function openTimer(notifications = createFakeNotifications()) {
 
 async function startTimer(notifications?) {
   const app = await openTimer(notifications);
-  await pressLabel('Start');
+  await pressControl('Start');
   return app;
 }
 
@@ -52,7 +52,10 @@ describe('before the start', () => {
 
   test('the choices set the time and survive a relaunch', async () => {
     const app = await openTimer();
-    for (const label of [/^Soft/, 'Medium', 'Room']) await pressLabel(label);
+    await pressControl(/^Soft/);
+    // The size is found by its label, because a doneness tile also has the text "Medium".
+    fireEvent.press(screen.getByLabelText('Medium'));
+    await pressControl('Room');
     await app.relaunch();
     expect(getClock()).toHaveTextContent('4:35');
   });
@@ -62,7 +65,7 @@ describe('before the start', () => {
     ['100', 'Enter a whole number from 0 to 99.'],
   ])('a custom time of %s minutes cannot start and says why', async (minutes, expectedMessage) => {
     await openTimer();
-    await pressLabel('Custom time');
+    await pressControl('Custom time');
     fireEvent.changeText(screen.getByLabelText('Minutes'), minutes);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(getClock()).toHaveTextContent('—');
@@ -98,7 +101,7 @@ describe('the countdown', () => {
   test('stands still while paused', async () => {
     await startTimer();
     await advanceTime(2000);
-    await pressLabel('Pause');
+    await pressControl('Pause');
     await advanceTime(60_000);
     expect(getClock()).toHaveTextContent('6:58');
   });
@@ -119,7 +122,7 @@ describe('the countdown', () => {
 
   test('shows on the calculator, and opens the timer from there', async () => {
     const app = await (await startTimer()).relaunch('/');
-    await pressLabel('Egg timer, 7 minutes left');
+    await pressControl('Egg timer, 7 minutes left');
     expect(app.getPathname()).toBe('/tools');
     expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
   });
@@ -134,16 +137,16 @@ describe('the notification', () => {
 
   test.each(['Pause', 'Reset'])('is canceled by %s', async (label) => {
     const { notifications } = await startTimer();
-    await pressLabel(label);
+    await pressControl(label);
     expect(notifications.scheduled).toBeNull();
   });
 
   test('is scheduled for the new end by Resume', async () => {
     const { notifications } = await startTimer();
     skipTime(20_000);
-    await pressLabel('Pause');
+    await pressControl('Pause');
     skipTime(60_000);
-    await pressLabel('Resume');
+    await pressControl('Resume');
     expect(notifications.scheduled.endsAt).toBe(Date.now() + JAMMY_MS - 20_000);
   });
 
@@ -152,7 +155,7 @@ describe('the notification', () => {
     let answerPrompt;
     notifications.requestPermission = () => new Promise((resolve) => (answerPrompt = resolve));
     await startTimer(notifications);
-    await pressLabel('Reset');
+    await pressControl('Reset');
     await act(async () => answerPrompt(true));
     expect(notifications.scheduled).toBeNull();
   });
@@ -165,7 +168,7 @@ describe('the notification', () => {
 
   test('is scheduled on the return from granting permission in the system settings', async () => {
     const { notifications } = await startTimer(createFakeNotifications({ isAllowed: false }));
-    await pressLabel(/^Notifications are off/);
+    await pressControl(/^Notifications are off/);
     notifications.isAllowed = true;
     await returnToForeground();
     expect(notifications.calls).toContain('openPermissionSettings');
@@ -186,16 +189,16 @@ describe('Android’s exact alarm permission', () => {
 
   test('is explained at the first start only', async () => {
     const app = await startTimer(createAndroidNotifications());
-    await pressLabel('Not now');
-    await pressLabel('Reset');
+    await pressControl('Not now');
+    await pressControl('Reset');
     await app.relaunch();
-    await pressLabel('Start');
+    await pressControl('Start');
     expect(screen.queryByText('Get the alert on time')).toBeNull();
   });
 
   test('opens the system page, and the return schedules the notification again', async () => {
     const { notifications } = await startTimer(createAndroidNotifications());
-    await pressLabel('Open settings');
+    await pressControl('Open settings');
     expect(notifications.calls.at(-1)).toBe('openExactAlarmSettings');
     await returnToForeground();
     expect(countCalls(notifications, 'scheduleTimerAlert')).toBeGreaterThan(1);
@@ -233,7 +236,7 @@ describe('the in-app alert', () => {
   test('ignores a tap that was meant for the screen behind it', async () => {
     await startTimer();
     await finishTimer();
-    await pressLabel('Done');
+    await pressControl('Done');
     expect(screen.getByText(ALERT_TITLE)).toBeOnTheScreen();
   });
 
@@ -241,7 +244,7 @@ describe('the in-app alert', () => {
     const app = await startTimer();
     await finishTimer();
     await advanceTime(1000);
-    await pressLabel('Done');
+    await pressControl('Done');
     await app.relaunch();
     expect(screen.queryByText(ALERT_TITLE)).toBeNull();
     expect(getClock()).toHaveTextContent('7:00');

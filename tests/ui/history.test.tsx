@@ -5,7 +5,8 @@ import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { createSampleEntries, createSessionRecords } from '@/dev/sample-data/sessions';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { pressControl, typeKeys } from '../support/keypad';
+import { typeKeys } from '../support/keypad';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 
 const ENTRIES = [

@@ -4,7 +4,7 @@ import { MemoryBar } from '@/components/calculator/memory/MemoryBar';
 import { useActiveSession } from '@/context/sessions';
 import { createSampleEntries, createSessionRecords } from '@/dev/sample-data/sessions';
 import { INITIAL_CALCULATOR_STATE } from '@/lib/calculator/calculator-state';
-import { pressAndSettle } from '../support/data-actions';
+import { pressControl } from '../support/press-control';
 import { renderApp } from '../support/render-app';
 
 jest.mock('expo-splash-screen');
@@ -51,27 +51,27 @@ test('Try again returns to the unchanged data after a transient error', async ()
   let isFaulty = true;
   await renderFaultyApp(() => isFaulty);
   isFaulty = false;
-  await pressAndSettle('Try again');
+  await pressControl('Try again');
   expect(screen.getByTestId('display-value')).toHaveTextContent('13');
 });
 
 test('a backup can be saved while the error persists', async () => {
   const { files } = await renderFaultyApp();
-  await pressAndSettle('Try again');
-  await pressAndSettle(/^Save a backup/);
+  await pressControl('Try again');
+  await pressControl(/^Save a backup/);
   expect(JSON.parse(files.sharedFiles[0].text).sessions[0].history).toHaveLength(5);
 });
 
 test('the reset ends an error that the stored expression causes, and keeps the session', async () => {
   await renderFaultyApp((session) => session.calculator.expression === '13');
-  await pressAndSettle(/^Reset settings/);
-  await pressAndSettle('Reset');
+  await pressControl(/^Reset settings/);
+  await pressControl('Reset');
   expect(screen.getByText('Garden')).toBeOnTheScreen();
 });
 
 test('erasing ends an error that other stored data causes', async () => {
   await renderFaultyApp((session) => session.name === 'Garden');
-  await pressAndSettle(/^Erase all data/);
-  await pressAndSettle('Erase');
+  await pressControl(/^Erase all data/);
+  await pressControl('Erase');
   expect(screen.getByText('Main')).toBeOnTheScreen();
 });

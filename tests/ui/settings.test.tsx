@@ -6,7 +6,7 @@ import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { decodeRecord } from '@/lib/storage/record-codec';
 import { DEFAULT_SETTINGS, SETTINGS_RECORD } from '@/lib/settings/settings';
 import { deviceSystemUi } from '@/services/system-ui';
-import { pressLabel } from '../support/press-label';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
@@ -42,7 +42,7 @@ describe('themes', () => {
 
   test('a selected theme survives a relaunch', async () => {
     const app = await openSettings();
-    await pressLabel('Black, dark theme');
+    await pressControl('Black, dark theme');
     await app.relaunch();
     expect(screen.getByLabelText('Black, dark theme')).toBeChecked();
     expect(getSystemBackground()).toBe('#000000');
@@ -51,42 +51,42 @@ describe('themes', () => {
   test('native controls take the scheme of the selected theme, until the app matches the device again', async () => {
     const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
     await openSettings({ services: { systemUi: deviceSystemUi } });
-    await pressLabel('Black, dark theme');
-    await pressLabel(/^Match device/);
+    await pressControl('Black, dark theme');
+    await pressControl(/^Match device/, 'switch');
     expect(setColorScheme.mock.calls.flat()).toEqual(['unspecified', 'dark', 'unspecified']);
   });
 
   test('turning off "Match device" keeps the theme that is showing', async () => {
     useColorScheme.mockReturnValue('dark');
     const app = await openSettings();
-    await pressLabel(/^Match device/);
+    await pressControl(/^Match device/, 'switch');
     expect(getStoredSettings(app).themeId).toBe('night');
   });
 
   test('a locked theme opens Upgrade and is not applied', async () => {
     const app = await openSettings();
-    await pressLabel('Neon, dark theme, premium');
+    await pressControl('Neon, dark theme, premium');
     expect(app.getPathname()).toBe('/upgrade');
     expect(getStoredSettings(app).themeId).toBe('system');
   });
 
   test('a locked theme is applied after the purchase', async () => {
     await openSettings();
-    await pressLabel('Neon, dark theme, premium');
-    await pressLabel(/^Buy/);
+    await pressControl('Neon, dark theme, premium');
+    await pressControl(/^Buy/);
     await advanceTime(1000);
     expect(getSystemBackground()).toBe(getThemeBackground('neon'));
   });
 
   test('a premium user can apply a premium theme', async () => {
     await openSettings({ isPremium: true });
-    await pressLabel('Neon, dark theme');
+    await pressControl('Neon, dark theme');
     expect(getSystemBackground()).toBe(getThemeBackground('neon'));
   });
 
   test('after a downgrade the default shows and the premium theme stays stored', async () => {
     const app = await openSettings({ settings: { themeId: 'neon' } });
-    await pressLabel('Square');
+    await pressControl('Square');
     expect(getSystemBackground()).toBe(DEFAULT_THEMES.light.palette.background);
     expect(getStoredSettings(app).themeId).toBe('neon');
   });
@@ -108,7 +108,7 @@ test.each([
   [[/^Measurements/, /^Metric/], { measurementSystem: 'metric' }],
 ])('pressing %s stores %j', async (labels, expectedChanges) => {
   const app = await openSettings();
-  for (const label of labels) await pressLabel(label);
+  for (const label of labels) await pressControl(label);
   expect(getStoredSettings(app)).toEqual({ ...DEFAULT_SETTINGS, ...expectedChanges });
 });
 
@@ -121,14 +121,14 @@ test('the display preview shows the number format and the decimal places', async
 
 test('turning haptics on plays one, and turning them off plays none', async () => {
   const { services } = await openSettings();
-  await pressLabel(/^Haptics/);
-  await pressLabel(/^Haptics/);
+  await pressControl(/^Haptics/);
+  await pressControl(/^Haptics/);
   expect(services.haptics.effects).toEqual(['key']);
 });
 
 test('"Edit keypad" opens the keypad editor', async () => {
   const app = await openSettings();
-  await pressLabel(/^Edit keypad/);
+  await pressControl(/^Edit keypad/);
   expect(app.getPathname()).toBe('/');
   expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
@@ -142,16 +142,16 @@ describe('currency and measurements', () => {
 
   test('a currency found by search is used by the tools', async () => {
     const app = await openSettings();
-    await pressLabel(/^Currency/);
+    await pressControl(/^Currency/);
     fireEvent.changeText(screen.getByLabelText('Search currencies'), 'yen');
-    await pressLabel(/^Japanese Yen/);
+    await pressControl(/^Japanese Yen/);
     await app.relaunch('/tools?tool=tip');
     expect(within(screen.getByTestId('result-card')).getByTestId('result-value')).toHaveTextContent(/^¥/);
   });
 
   test('"Match device" removes the currency override', async () => {
     const app = await openSettings({ url: '/settings/currency', settings: { currencyCode: 'JPY' } });
-    await pressLabel('Match device, US Dollar');
+    await pressControl('Match device, US Dollar');
     expect(getStoredSettings(app).currencyCode).toBeNull();
   });
 
@@ -164,7 +164,7 @@ describe('currency and measurements', () => {
 
 test('the license of the font can be read', async () => {
   await openSettings();
-  await pressLabel('Open-source licenses');
-  await pressLabel('Space Grotesk, OFL-1.1');
+  await pressControl('Open-source licenses');
+  await pressControl('Space Grotesk, OFL-1.1');
   expect(screen.getByText(/SIL OPEN FONT LICENSE Version 1\.1/)).toBeOnTheScreen();
 });

@@ -2,20 +2,20 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { announceMessage } from '@/components/ui/announce-message';
 import { GERMAN_LOCALE, US_LOCALE } from '@/dev/fakes/fake-services';
 import { createToolRecords } from '@/dev/sample-data/tools';
+import { pressControl } from '../support/press-control';
 import { renderApp } from '../support/render-app';
 
 jest.mock('@/components/ui/announce-message');
 
 const getResult = () => screen.getByTestId('result-value');
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressControl = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
 
 test('the tip page spells out unequal shares', async () => {
   await renderApp({
     url: '/tools?tool=tip',
     records: createToolRecords('tip', { bill: '100', tipPercent: '0', personCount: '2' }),
   });
-  pressControl('button', 'Increase People');
+  await pressControl('Increase People');
   expect(screen.getByLabelText('1 person pays: $33.34')).toBeVisible();
   expect(screen.getByLabelText('2 people each pay: $33.33')).toBeVisible();
 });
@@ -41,7 +41,7 @@ describe('the tip page', () => {
 
   test('announces the new value of a stepper', async () => {
     await renderApp({ url });
-    pressControl('button', 'Increase People');
+    await pressControl('Increase People');
     expect(announceMessage).toHaveBeenCalledWith('People: 2');
   });
 });
@@ -60,20 +60,20 @@ describe('the discount page', () => {
 
   test('stacks a second discount', async () => {
     await renderApp({ url });
-    pressControl('button', 'Add another discount');
+    await pressControl('Add another discount');
     typeText('Discount 2', '10');
     expect(getResult()).toHaveTextContent('$54.00');
   });
 
   test('removes the chosen discount', async () => {
     await renderApp({ url, records: createToolRecords('discount', { discountPercents: ['0', '10', '50'] }) });
-    pressControl('button', 'Remove discount 2');
+    await pressControl('Remove discount 2');
     expect(getResult()).toHaveTextContent('$40.00');
   });
 
   test('counts free items once the offer is switched on', async () => {
     await renderApp({ url });
-    pressControl('switch', 'Buy some, get some free');
+    await pressControl('Buy some, get some free');
     expect(screen.getByLabelText('Each item: $40.00')).toBeVisible();
   });
 });
@@ -89,8 +89,8 @@ describe('the fuel page', () => {
 
   test('recalculates for another economy unit', async () => {
     await renderApp({ url });
-    pressControl('button', /^Fuel economy unit/);
-    pressControl('radio', 'Miles per UK gallon');
+    await pressControl(/^Fuel economy unit/);
+    await pressControl('Miles per UK gallon');
     expect(getResult()).toHaveTextContent('$45.04');
   });
 });
@@ -100,7 +100,7 @@ describe('the unit price page', () => {
 
   test('keeps its result while an added product is incomplete', async () => {
     await renderApp({ url });
-    pressControl('button', 'Add a product');
+    await pressControl('Add a product');
     expect(screen.getByText('Product 2 is the better buy.')).toBeVisible();
   });
 
@@ -119,7 +119,7 @@ describe('the unit price page', () => {
 
   test('changes every unit with the measure', async () => {
     await renderApp({ url });
-    pressControl('radio', 'Count');
+    await pressControl('Count');
     expect(screen.getByText('$0.291 per item')).toBeVisible();
   });
 });

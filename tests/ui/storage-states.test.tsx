@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { createSeededStorage } from '@/dev/fakes/memory-storage';
 import { createSessionRecords } from '@/dev/sample-data/sessions';
 import { FORMAT_VERSION } from '@/lib/storage/record-codec';
-import { pressAndSettle } from '../support/data-actions';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 
 const createStorage = () => createSeededStorage(createSessionRecords([{ name: 'Garden' }]));
@@ -34,16 +34,16 @@ describe('a write failure', () => {
 
   test('stays visible as a badge after it is minimized', async () => {
     await failWrite();
-    await pressAndSettle('Minimize warning');
+    await pressControl('Minimize warning');
     await pressSeven();
     expect(screen.getByText('Not saved')).toBeOnTheScreen();
   });
 
   test('is explained in Settings after it is minimized', async () => {
     await failWrite();
-    await pressAndSettle('Minimize warning');
-    await pressAndSettle('Settings');
-    await pressAndSettle(/^Changes aren’t saved/);
+    await pressControl('Minimize warning');
+    await pressControl('Settings');
+    await pressControl(/^Changes aren’t saved/);
     expect(screen.getByText(/It keeps trying/)).toBeOnTheScreen();
   });
 
@@ -64,20 +64,20 @@ describe('a read failure', () => {
     const storage = createStorage();
     storage.unreadableKeys.add('session:sample-0');
     await renderApp({ services: { storage } });
-    await pressAndSettle(/^Some data didn’t load/);
+    await pressControl(/^Some data didn’t load/);
     return storage;
   }
 
   test('ends when a retry can read the record', async () => {
     (await failRead()).unreadableKeys.clear();
-    await pressAndSettle('Try again');
+    await pressControl('Try again');
     expect(screen.getByText('Garden')).toBeOnTheScreen();
     expect(screen.queryByText('Some data didn’t load')).toBeNull();
   });
 
   test('is shown again when the retry fails', async () => {
     await failRead();
-    await pressAndSettle('Try again');
+    await pressControl('Try again');
     expect(screen.getByTestId('storage-banner')).toHaveTextContent(/Some data didn’t load/);
   });
 });
@@ -86,8 +86,8 @@ test('a corrupt record is reported until the user has read the details', async (
   const storage = createStorage();
   storage.values.set('settings', '{"version":1,"da');
   await renderApp({ services: { storage } });
-  await pressAndSettle(/^Damaged data found/);
-  await pressAndSettle('OK');
+  await pressControl(/^Damaged data found/);
+  await pressControl('OK');
   expect(screen.queryByText(/Damaged data/)).toBeNull();
 });
 

@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { createTemplates } from '@/dev/sample-data/templates';
 import { MAX_TEMPLATE_COUNT } from '@/lib/templates/template';
-import { pressControl } from '../support/keypad';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 
 const TAX = { name: 'Tax', formula: '{price}*(1+{rate}/100)' };

@@ -2,20 +2,20 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { GERMAN_LOCALE, US_LOCALE } from '@/dev/fakes/fake-services';
 import { createToolRecords } from '@/dev/sample-data/tools';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { advanceTime, renderApp } from '../support/render-app';
+import { pressControl } from '../support/press-control';
+import { renderApp } from '../support/render-app';
 
 const url = '/tools?tool=tip';
 
 const getResult = () => screen.getByTestId('result-value');
 const getField = (label) => screen.getByLabelText(label);
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const renderWithLocale = (locale, options = {}) =>
   renderApp({ url, services: { locale: { getLocale: () => locale } }, ...options });
 
 test('acceptance check 12: Tool persistence', async () => {
   const app = await renderApp({ url });
   fireEvent.changeText(getField('Bill'), '50');
-  fireEvent.press(screen.getByRole('radio', { name: '15%' }));
+  await pressControl('15%', 'radio');
 
   await app.relaunch('/tools');
 
@@ -93,13 +93,11 @@ describe('a number field', () => {
 
   test('takes the calculator’s value', async () => {
     await renderApp({ url, records: createToolRecords('tip', { bill: '500', tipPercent: '15' }) });
-    pressButton('Send to calculator');
-    await advanceTime();
-    pressButton('Tools');
-    await advanceTime();
+    await pressControl('Send to calculator');
+    await pressControl('Tools');
 
     fireEvent(getField('Bill'), 'focus');
-    pressButton('Use the calculator’s value, 75');
+    await pressControl('Use the calculator’s value, 75');
 
     expect(getField('Bill')).toHaveDisplayValue('75');
   });
@@ -126,15 +124,14 @@ describe('locales', () => {
 
   test('Copy uses the decimal separator and no symbol', async () => {
     const { services } = await renderWithLocale(GERMAN_LOCALE);
-    pressButton('Copy result');
-    await advanceTime();
+    await pressControl('Copy result');
     expect(services.clipboard.text).toBe('11,52');
   });
 });
 
 test('Reset restores the defaults after a confirmation', async () => {
   await renderApp({ url, records: createToolRecords('tip', { bill: '999' }) });
-  pressButton('Reset to defaults');
-  pressButton('Reset');
+  await pressControl('Reset to defaults');
+  await pressControl('Reset');
   expect(getField('Bill')).toHaveDisplayValue('64');
 });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 
 const SETTLE_DURATION_MS = 1000;
@@ -8,11 +9,6 @@ const records = { 'tool-preferences': { lastToolId: 'discount', favoriteToolIds:
 const getPageIds = (options = {}) =>
   screen.getAllByTestId(/^tool-page-/, options).map((page) => page.props.testID.replace('tool-page-', ''));
 const getMountedPageIds = () => getPageIds({ includeHiddenElements: true });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 describe('the carousel', () => {
   test.each([
@@ -40,21 +36,21 @@ describe('the carousel', () => {
   test('unmounts a page that is no longer a neighbor', async () => {
     await renderApp({ url: '/tools', records });
     await advanceTime(SETTLE_DURATION_MS);
-    await pressButton('Next tool: Fuel cost');
+    await pressControl('Next tool: Fuel cost');
     await advanceTime(SETTLE_DURATION_MS);
     expect(getMountedPageIds()).toEqual(['discount', 'fuel', 'unit-price']);
   });
 
   test('reopens at the tool that was shown last', async () => {
     const app = await renderApp({ url: '/tools?tool=fuel' });
-    await pressButton('Previous tool: Discount');
+    await pressControl('Previous tool: Discount');
     await app.relaunch('/tools');
     expect(getPageIds()).toEqual(['discount']);
   });
 
   test('follows the same link a second time', async () => {
     await renderApp({ url: '/tools?tool=fuel' });
-    await pressButton('Previous tool: Discount');
+    await pressControl('Previous tool: Discount');
     act(() => router.navigate('/tools?tool=fuel'));
     await advanceTime();
     expect(getPageIds()).toEqual(['fuel']);
@@ -64,12 +60,12 @@ describe('the carousel', () => {
 describe('the grid', () => {
   test('opens a tool in the carousel that it came from', async () => {
     const app = await renderApp({ records });
-    await pressButton('Tools');
-    await pressButton('All tools');
-    await pressButton('Unit price');
+    await pressControl('Tools');
+    await pressControl('All tools');
+    await pressControl('Unit price');
     expect(getPageIds()).toEqual(['unit-price']);
 
-    await pressButton('Back');
+    await pressControl('Back');
     expect(app.getPathname()).toBe('/');
   });
 
@@ -84,13 +80,13 @@ describe('the grid', () => {
   test('offers a way out of a search without a match', async () => {
     await renderApp({ url: '/tools/all' });
     fireEvent.changeText(screen.getByLabelText('Search 18 tools'), 'tides');
-    await pressButton('Show all tools');
+    await pressControl('Show all tools');
     expect(screen.getAllByRole('checkbox')).toHaveLength(18);
   });
 
   test('lists a favorite first, also after a relaunch', async () => {
     const app = await renderApp({ url: '/tools/all' });
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Favorite: Tip' }));
+    await pressControl('Favorite: Tip', 'checkbox');
     await app.relaunch();
     expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Favorite: Tip');
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { createFakeBilling, SLOW_RESPONSE_DELAY_MS } from '@/dev/fakes/fake-billing';
 import { createSeededStorage } from '@/dev/fakes/memory-storage';
@@ -6,6 +6,7 @@ import { PREMIUM_ENTITLEMENT } from '@/dev/sample-data/entitlement';
 import { createSessionRecords } from '@/dev/sample-data/sessions';
 import { createTemplates } from '@/dev/sample-data/templates';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp } from '../support/render-app';
 
 const BUY = /^Buy/;
@@ -28,11 +29,6 @@ async function launchApp({
   return { ...(await renderApp({ url, services: { storage, billing } })), billing };
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function changePurchase(billing, state) {
   act(() => billing.setPurchaseState(state));
   await advanceTime();
@@ -46,7 +42,7 @@ describe('mode ok', () => {
 
   test('a purchase survives a relaunch without the store', async () => {
     const app = await launchApp();
-    await pressButton(BUY);
+    await pressControl(BUY);
     app.billing.setMode('unavailable');
     await app.relaunch();
     expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
@@ -54,13 +50,13 @@ describe('mode ok', () => {
 
   test('Restore unlocks a purchase from another device', async () => {
     await launchApp({ purchaseState: 'restorable' });
-    await pressButton(RESTORE);
+    await pressControl(RESTORE);
     expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
   });
 
   test('Restore says when there is nothing to restore', async () => {
     await launchApp();
-    await pressButton(RESTORE);
+    await pressControl(RESTORE);
     expect(screen.getByText('No purchase to restore')).toBeOnTheScreen();
   });
 });
@@ -68,7 +64,7 @@ describe('mode ok', () => {
 describe('mode slow', () => {
   test('a purchase is busy until the store answers', async () => {
     await launchApp({ mode: 'slow' });
-    await pressButton(BUY);
+    await pressControl(BUY);
     expect(screen.getByRole('button', { name: 'Waiting for the store…' })).toBeBusy();
     await advanceTime(SLOW_RESPONSE_DELAY_MS);
     expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
@@ -77,8 +73,8 @@ describe('mode slow', () => {
   test('a second tap does not start a second purchase', async () => {
     const { billing } = await launchApp({ mode: 'slow' });
     const buy = jest.spyOn(billing, 'buy');
-    await pressButton(BUY);
-    await pressButton('Waiting for the store…');
+    await pressControl(BUY);
+    await pressControl('Waiting for the store…');
     expect(buy).toHaveBeenCalledTimes(1);
   });
 
@@ -97,20 +93,20 @@ describe('mode unavailable', () => {
   test('a failed purchase says so', async () => {
     const { billing } = await launchApp();
     billing.setMode('unavailable');
-    await pressButton(BUY);
+    await pressControl(BUY);
     expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
   });
 
   test('Buy works once the store is back', async () => {
     const { billing } = await launchApp({ mode: 'unavailable' });
     billing.setMode('ok');
-    await pressButton(BUY);
+    await pressControl(BUY);
     expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
   });
 
   test('a failed Restore in Settings keeps the cached entitlement', async () => {
     await launchApp({ url: '/settings', isPremium: true, mode: 'unavailable' });
-    await pressButton(RESTORE);
+    await pressControl(RESTORE);
     expect(screen.getByText(UNAVAILABLE)).toBeOnTheScreen();
     expect(screen.getByText('Everything is unlocked')).toBeOnTheScreen();
   });
@@ -118,14 +114,14 @@ describe('mode unavailable', () => {
 
 test('mode cancelled: the offer stays', async () => {
   await launchApp({ mode: 'cancelled' });
-  await pressButton(BUY);
+  await pressControl(BUY);
   expect(screen.getByText('Canceled. You were not charged.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: BUY })).toBeEnabled();
 });
 
 test('mode pending: premium unlocks on approval', async () => {
   const { billing } = await launchApp({ mode: 'pending' });
-  await pressButton(BUY);
+  await pressControl(BUY);
   expect(screen.getByText(/^Waiting for approval/)).toBeOnTheScreen();
   await changePurchase(billing, 'owned');
   expect(screen.getByText(CONFIRMATION)).toBeOnTheScreen();
@@ -134,7 +130,7 @@ test('mode pending: premium unlocks on approval', async () => {
 describe('a locked action', () => {
   test('opens the Upgrade screen, which names its feature', async () => {
     await launchApp({ url: '/' });
-    await pressButton('Templates, premium');
+    await pressControl('Templates, premium');
     expect(screen.getByText('Unlock templates for your formulas')).toBeOnTheScreen();
   });
 
@@ -143,27 +139,27 @@ describe('a locked action', () => {
     ['a restore', RESTORE],
   ])('continues after %s', async (_description, buttonName) => {
     const app = await launchApp({ url: '/', purchaseState: 'restorable' });
-    await pressButton('Templates, premium');
-    await pressButton(buttonName);
+    await pressControl('Templates, premium');
+    await pressControl(buttonName);
     expect(app.getPathname()).toBe('/templates');
   });
 
   test('continues from the screen that it started on', async () => {
     const app = await launchApp({ url: '/' });
-    await pressButton('Templates, premium');
-    await pressButton(BUY);
-    await pressButton('Back');
+    await pressControl('Templates, premium');
+    await pressControl(BUY);
+    await pressControl('Back');
     expect(app.getPathname()).toBe('/');
   });
 
   test('is dropped when the user leaves without buying', async () => {
     const app = await launchApp({ url: '/' });
-    await pressButton('Templates, premium');
-    await pressButton('Back');
-    await pressButton('Settings');
-    await pressButton(/^Upgrade to Premium/);
-    await pressButton(BUY);
-    await pressButton('Done');
+    await pressControl('Templates, premium');
+    await pressControl('Back');
+    await pressControl('Settings');
+    await pressControl(/^Upgrade to Premium/);
+    await pressControl(BUY);
+    await pressControl('Done');
     expect(app.getPathname()).toBe('/settings');
   });
 });
@@ -175,7 +171,7 @@ test('an unknown feature in a deep link shows the general offer', async () => {
 
 test('Restore in Settings unlocks premium', async () => {
   await launchApp({ url: '/settings', purchaseState: 'restorable' });
-  await pressButton(RESTORE);
+  await pressControl(RESTORE);
   expect(screen.getByText('Premium restored')).toBeOnTheScreen();
   expect(screen.getByText('Everything is unlocked')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { autoLoanSchema, calculateAutoLoan } from '@/lib/tools/auto-loan';
 import {
   amountArbitrary,
   currencyDigitsArbitrary,
-  findMalformedAmounts,
+  expectWellFormedAmounts,
   getFieldMessages,
   INVALID_DECIMALS,
   percentArbitrary,
@@ -138,10 +138,7 @@ test('price, tax, fees and interest add up to the total cost', () => {
 });
 
 test('every figure is finite and not negative', () => {
-  fc.assert(
-    fc.property(resultArbitrary, (result) => findMalformedAmounts(result).length === 0),
-    PROPERTY_OPTIONS,
-  );
+  expectWellFormedAmounts(resultArbitrary);
 });
 
 test.each([

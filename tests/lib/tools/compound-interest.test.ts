@@ -5,7 +5,7 @@ import {
   amountArbitrary,
   createDecimalArbitrary,
   currencyDigitsArbitrary,
-  findMalformedAmounts,
+  expectWellFormedAmounts,
   INVALID_DECIMALS,
   percentArbitrary,
   PROPERTY_OPTIONS,
@@ -166,10 +166,7 @@ test('contributions and interest add up to the balance in every year', () => {
 });
 
 test('every figure is finite and not negative', () => {
-  fc.assert(
-    fc.property(resultArbitrary, (result) => findMalformedAmounts(result).length === 0),
-    PROPERTY_OPTIONS,
-  );
+  expectWellFormedAmounts(resultArbitrary);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import {
   amountArbitrary,
   createDecimalArbitrary,
   currencyDigitsArbitrary,
-  findMalformedAmounts,
+  expectWellFormedAmounts,
   getFieldMessages,
   INVALID_DECIMALS,
   percentArbitrary,
@@ -181,10 +181,7 @@ test('the monthly parts add up to the first month’s total', () => {
 });
 
 test('every figure is finite and not negative', () => {
-  fc.assert(
-    fc.property(resultArbitrary, (result) => findMalformedAmounts(result).length === 0),
-    PROPERTY_OPTIONS,
-  );
+  expectWellFormedAmounts(resultArbitrary);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import { calculatePaycheck, paycheckSchema } from '@/lib/tools/paycheck';
 import {
   createDecimalArbitrary,
   currencyDigitsArbitrary,
-  findMalformedAmounts,
+  expectWellFormedAmounts,
   getFieldMessages,
   INVALID_DECIMALS,
   percentArbitrary,
@@ -239,10 +239,7 @@ test.each(['annual', 'perPeriod'])('the %s deductions and net pay add up to gros
 });
 
 test('every figure is finite and not negative', () => {
-  fc.assert(
-    fc.property(resultArbitrary, (result) => findMalformedAmounts(result).length === 0),
-    PROPERTY_OPTIONS,
-  );
+  expectWellFormedAmounts(resultArbitrary);
 });
 
 test.each([

@@ -4,7 +4,7 @@ import {
   amountArbitrary,
   createDecimalArbitrary,
   currencyDigitsArbitrary,
-  findMalformedAmounts,
+  expectWellFormedAmounts,
   getFieldMessages,
   INVALID_DECIMALS,
   percentArbitrary,
@@ -158,10 +158,7 @@ test('the shares add up to the final balance', () => {
 });
 
 test('every figure is finite and not negative', () => {
-  fc.assert(
-    fc.property(resultArbitrary, (result) => findMalformedAmounts(result).length === 0),
-    PROPERTY_OPTIONS,
-  );
+  expectWellFormedAmounts(resultArbitrary);
 });
 
 test.each([

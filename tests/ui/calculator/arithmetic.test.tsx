@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { GERMAN_LOCALE } from '@/dev/fakes/fake-services';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { getLastAnnouncement } from '../../support/announcements';
-import { getDisplayValue, getKeyCenter, pressControl, sendKeypadTouch, typeKeys } from '../../support/keypad';
+import { getDisplayValue, getKeyCenter, sendKeypadTouch, typeKeys } from '../../support/keypad';
+import { pressControl } from '../../support/press-control';
 import { advanceTime, renderApp } from '../../support/render-app';
 
 test('acceptance check 1: Precedence', async () => {

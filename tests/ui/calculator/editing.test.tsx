@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getDisplayValue, pressControl, typeKeys } from '../../support/keypad';
+import { getDisplayValue, typeKeys } from '../../support/keypad';
+import { pressControl } from '../../support/press-control';
 import { renderApp } from '../../support/render-app';
 
 const openClipboardMenu = () => fireEvent(screen.getByHintText('Opens copy and paste'), 'longPress');

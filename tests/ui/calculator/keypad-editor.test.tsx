@@ -2,14 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_KEYPAD_LAYOUT } from '@/constants/keys';
 import { swapKeys } from '@/lib/settings/keypad-layout';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import {
-  getDisplayValue,
-  getKeyCenter,
-  longPressKey,
-  pressControl,
-  sendKeypadTouch,
-  typeKeys,
-} from '../../support/keypad';
+import { getDisplayValue, getKeyCenter, longPressKey, sendKeypadTouch, typeKeys } from '../../support/keypad';
+import { pressControl } from '../../support/press-control';
 import { renderApp } from '../../support/render-app';
 
 const SWAPPED_LAYOUT = swapKeys(DEFAULT_KEYPAD_LAYOUT, 'divide', '7');

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSessionRecords } from '@/dev/sample-data/sessions';
-import { getDisplayValue, getSlotLabels, pressControl, typeKeys } from '../../support/keypad';
+import { getDisplayValue, getSlotLabels, typeKeys } from '../../support/keypad';
+import { pressControl } from '../../support/press-control';
 import { advanceTime, renderApp } from '../../support/render-app';
 
 const records = createSessionRecords([{ name: 'Main', memory: ['1', '2', '3', '4', '5', '6'] }]);

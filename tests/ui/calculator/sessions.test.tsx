@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSessionRecords } from '@/dev/sample-data/sessions';
-import { getSlotLabels, pressControl, typeKeys } from '../../support/keypad';
+import { getSlotLabels, typeKeys } from '../../support/keypad';
+import { pressControl } from '../../support/press-control';
 import { advanceTime, renderApp } from '../../support/render-app';
 
 const records = createSessionRecords([{ name: 'Kitchen' }, { name: 'Garden' }]);

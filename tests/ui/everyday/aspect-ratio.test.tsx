@@ -1,12 +1,6 @@
 import { screen } from 'expo-router/testing-library';
-import {
-  enterText,
-  GERMAN_SERVICES,
-  getHeadline,
-  pressButton,
-  renderTool,
-  selectOption,
-} from './tool-driver';
+import { pressControl } from '../../support/press-control';
+import { enterText, GERMAN_SERVICES, getHeadline, renderTool } from './tool-driver';
 
 test('fills in the side that was not typed last', async () => {
   await renderTool('aspect-ratio');
@@ -17,22 +11,22 @@ test('fills in the side that was not typed last', async () => {
 
 test('keeps the new width when a ratio is chosen', async () => {
   await renderTool('aspect-ratio');
-  selectOption('4:3');
+  await pressControl('4:3', 'radio');
 
   expect(screen.getByLabelText('New height')).toHaveDisplayValue('960');
 });
 
 test('gives the exact ratio of a common size', async () => {
   await renderTool('aspect-ratio');
-  pressButton(/^Common sizes/);
-  selectOption(/^Ultrawide QHD/);
+  await pressControl(/^Common sizes/);
+  await pressControl(/^Ultrawide QHD/, 'radio');
 
   expect(getHeadline()).toHaveTextContent('43:18');
 });
 
 test('draws the preview in the swapped proportions', async () => {
   await renderTool('aspect-ratio');
-  pressButton('Swap width and height');
+  await pressControl('Swap width and height');
 
   expect(screen.getByTestId('ratio-preview')).toHaveStyle({ width: 81, height: 144 });
 });

@@ -1,11 +1,12 @@
 import { screen } from 'expo-router/testing-library';
-import { enterText, GERMAN_SERVICES, getHeadline, renderTool, selectOption } from './tool-driver';
+import { pressControl } from '../../support/press-control';
+import { enterText, GERMAN_SERVICES, getHeadline, renderTool } from './tool-driver';
 
 const IMPERIAL_BODY = { heightFt: '5', heightIn: '10', weightLb: '180' };
 
 test('converts the values when the units change', async () => {
   await renderTool('bmi-bmr', IMPERIAL_BODY);
-  selectOption('Metric');
+  await pressControl('Metric', 'radio');
 
   expect(screen.getByLabelText('Height')).toHaveDisplayValue('177.8');
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('81.6');
@@ -14,7 +15,7 @@ test('converts the values when the units change', async () => {
 
 test('keeps the values when the selected units are tapped again', async () => {
   await renderTool('bmi-bmr', IMPERIAL_BODY);
-  selectOption('Imperial');
+  await pressControl('Imperial', 'radio');
 
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('180');
 });

@@ -1,21 +1,14 @@
 import { format } from 'date-fns/format';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { advanceTime } from '../../support/render-app';
-import {
-  enterText,
-  GERMAN_SERVICES,
-  getHeadline,
-  pressButton,
-  renderTool,
-  selectOption,
-} from './tool-driver';
+import { act, screen } from 'expo-router/testing-library';
+import { pressControl } from '../../support/press-control';
+import { enterText, GERMAN_SERVICES, getHeadline, renderTool } from './tool-driver';
 
 const DATES = { startDate: '2019-07-31', endDate: '2019-12-30' };
 
 test('counts to the date that the picker reports, also after a relaunch', async () => {
   const DatePicker = jest.fn(() => null);
   const app = await renderTool('date', { ...DATES, endDate: '2019-08-01' }, { DatePicker });
-  pressButton('End date: Thursday, Aug 1, 2019');
+  await pressControl('End date: Thursday, Aug 1, 2019');
   act(() => DatePicker.mock.lastCall[0].onChange('2019-12-30'));
   await app.relaunch();
 
@@ -26,7 +19,7 @@ test('counts to the date that the picker reports, also after a relaunch', async 
 test('collapses the field when the picker closes itself', async () => {
   const DatePicker = jest.fn(() => null);
   await renderTool('date', DATES, { DatePicker });
-  pressButton(/^Start date/);
+  await pressControl(/^Start date/);
   act(() => DatePicker.mock.lastCall[0].onClose());
 
   expect(screen.getByRole('button', { name: /^Start date/ })).toBeCollapsed();
@@ -41,7 +34,7 @@ test('counts reversed dates', async () => {
 
 test('includes the end date', async () => {
   await renderTool('date', DATES);
-  fireEvent.press(screen.getByRole('switch', { name: /^Include end date/ }));
+  await pressControl(/^Include end date/, 'switch');
 
   expect(getHeadline()).toHaveTextContent('153');
   expect(screen.getByLabelText('Business days: 109')).toBeOnTheScreen();
@@ -50,17 +43,16 @@ test('includes the end date', async () => {
 test('sets a date to today', async () => {
   await renderTool('date', DATES);
   jest.setSystemTime(new Date(2019, 7, 10, 23, 59));
-  pressButton('Set end date to today');
+  await pressControl('Set end date to today');
 
   expect(getHeadline()).toHaveTextContent('10');
 });
 
 test('subtracts from a date and copies the result', async () => {
   const { services } = await renderTool('date', { startDate: '2008-03-31', days: '', months: '1' });
-  selectOption('Add or subtract');
-  selectOption('Subtract');
-  pressButton('Copy result');
-  await advanceTime();
+  await pressControl('Add or subtract', 'radio');
+  await pressControl('Subtract', 'radio');
+  await pressControl('Copy result');
 
   expect(services.clipboard.text).toBe('Feb 29, 2008');
 });

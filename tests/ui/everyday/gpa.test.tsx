@@ -1,20 +1,14 @@
 import { screen } from 'expo-router/testing-library';
 import { MAX_COURSE_COUNT } from '@/lib/tools/gpa';
-import {
-  enterText,
-  GERMAN_SERVICES,
-  getHeadline,
-  pressButton,
-  renderTool,
-  selectOption,
-} from './tool-driver';
+import { pressControl } from '../../support/press-control';
+import { enterText, GERMAN_SERVICES, getHeadline, renderTool } from './tool-driver';
 
 const CALCULUS = { name: 'Calculus', grade: 'A-', credits: '3' };
 const BIOLOGY = { name: 'Biology', grade: 'C', credits: '3' };
 
 test('keeps an added course across a relaunch', async () => {
   const app = await renderTool('gpa', { courses: [BIOLOGY] });
-  pressButton('Add a course');
+  await pressControl('Add a course');
   enterText('Course 2 name', 'Statistics');
   await app.relaunch();
 
@@ -24,7 +18,7 @@ test('keeps an added course across a relaunch', async () => {
 
 test('removes the chosen course', async () => {
   await renderTool('gpa', { courses: [CALCULUS, BIOLOGY] });
-  pressButton('Remove Calculus');
+  await pressControl('Remove Calculus');
 
   expect(screen.getByLabelText('Course 1 name')).toHaveDisplayValue('Biology');
   expect(getHeadline()).toHaveTextContent('2.00');
@@ -32,8 +26,8 @@ test('removes the chosen course', async () => {
 
 test('shows a dash when the only course is withdrawn', async () => {
   await renderTool('gpa', { courses: [BIOLOGY] });
-  pressButton('Course 1 grade: C');
-  selectOption('W, Withdrawn');
+  await pressControl('Course 1 grade: C');
+  await pressControl('W, Withdrawn', 'radio');
 
   expect(getHeadline()).toHaveTextContent('—');
   expect(screen.getByText('Add a course with a grade that counts.')).toBeOnTheScreen();
@@ -41,7 +35,7 @@ test('shows a dash when the only course is withdrawn', async () => {
 
 test('marks a grade that the chosen scale lacks', async () => {
   await renderTool('gpa', { courses: [CALCULUS] });
-  selectOption('10-point');
+  await pressControl('10-point', 'radio');
 
   expect(getHeadline()).toHaveTextContent('—');
   expect(screen.getByText('Not on this scale.')).toBeOnTheScreen();
@@ -55,7 +49,7 @@ test('asks for the credits of a prior GPA', async () => {
 
 test('states the average that reaches a target', async () => {
   await renderTool('gpa', { courses: [BIOLOGY], targetGpa: '3', remainingCredits: '6' });
-  pressButton('Reach a target GPA');
+  await pressControl('Reach a target GPA');
 
   expect(screen.getByText(/You need to average 3\.50/)).toBeOnTheScreen();
 });

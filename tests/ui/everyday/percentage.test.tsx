@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
-import { enterText, GERMAN_SERVICES, getHeadline, renderTool, selectOption } from './tool-driver';
+import { pressControl } from '../../support/press-control';
+import { enterText, GERMAN_SERVICES, getHeadline, renderTool } from './tool-driver';
 
 test.each([
   ['find-part', '15% of 240 is 36.'],
@@ -27,7 +28,7 @@ test('rounds a quotient but not the typed numbers', async () => {
 
 test('explains a change from zero', async () => {
   await renderTool('percentage');
-  selectOption('Change');
+  await pressControl('Change', 'radio');
   enterText('Starting value', '0');
 
   expect(getHeadline()).toHaveTextContent('—');
@@ -36,7 +37,7 @@ test('explains a change from zero', async () => {
 
 test('ignores an invalid field of another mode', async () => {
   await renderTool('percentage', { whole: 'many' });
-  selectOption('Tax');
+  await pressControl('Tax', 'radio');
 
   expect(getHeadline()).toHaveTextContent('$129.60');
 });

@@ -13,14 +13,6 @@ export function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-export function selectOption(name) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
-
 export function getHeadline() {
   return screen.getByTestId('result-value');
 }

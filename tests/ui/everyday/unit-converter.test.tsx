@@ -1,19 +1,12 @@
 import { screen, within } from 'expo-router/testing-library';
-import { advanceTime } from '../../support/render-app';
-import {
-  enterText,
-  GERMAN_SERVICES,
-  getHeadline,
-  pressButton,
-  renderTool,
-  selectOption,
-} from './tool-driver';
+import { pressControl } from '../../support/press-control';
+import { enterText, GERMAN_SERVICES, getHeadline, renderTool } from './tool-driver';
 
 const CELSIUS_TO_FAHRENHEIT = { fromUnit: 'celsius', toUnit: 'fahrenheit' };
 
-function selectCategory(name) {
-  pressButton(/^Category/);
-  selectOption(name);
+async function selectCategory(name) {
+  await pressControl(/^Category/);
+  await pressControl(name, 'radio');
 }
 
 test('shows the typed value in the target unit and in every other unit', async () => {
@@ -27,7 +20,7 @@ test('shows the typed value in the target unit and in every other unit', async (
 test('takes a negative temperature through the sign button', async () => {
   await renderTool('unit-converter', CELSIUS_TO_FAHRENHEIT);
   enterText('Value', '40');
-  pressButton('Change the sign of Value');
+  await pressControl('Change the sign of Value');
 
   expect(getHeadline()).toHaveTextContent('−40');
 });
@@ -42,23 +35,23 @@ test('explains a temperature below absolute zero', async () => {
 
 test('swaps the units', async () => {
   await renderTool('unit-converter', { ...CELSIUS_TO_FAHRENHEIT, value: '32' });
-  pressButton('Swap units');
+  await pressControl('Swap units');
 
   expect(getHeadline()).toHaveTextContent('0');
 });
 
 test('makes a tapped tile the target unit', async () => {
   await renderTool('unit-converter');
-  selectOption('Yard: 1,760');
+  await pressControl('Yard: 1,760', 'radio');
 
   expect(getHeadline()).toHaveTextContent('1,760');
 });
 
 test('finds a unit of another category by its British plural', async () => {
   await renderTool('unit-converter');
-  pressButton('Search all units');
+  await pressControl('Search all units');
   enterText('Search', 'centilitres');
-  selectOption(/^Centiliter/);
+  await pressControl(/^Centiliter/, 'radio');
 
   expect(screen.getByRole('button', { name: 'Category: Volume' })).toBeOnTheScreen();
   expect(getHeadline()).toHaveTextContent('0.01');
@@ -66,9 +59,9 @@ test('finds a unit of another category by its British plural', async () => {
 
 test('remembers the units of a category across a relaunch', async () => {
   const app = await renderTool('unit-converter', { fromUnit: 'inch', toUnit: 'millimeter' });
-  selectCategory('Weight');
+  await selectCategory('Weight');
   await app.relaunch();
-  selectCategory('Length');
+  await selectCategory('Length');
 
   expect(getHeadline()).toHaveTextContent('25.4');
 });
@@ -80,8 +73,7 @@ test('reads, shows and copies German numbers', async () => {
     GERMAN_SERVICES,
   );
   enterText('Value', '1.000,5');
-  pressButton('Copy result');
-  await advanceTime();
+  await pressControl('Copy result');
 
   expect(getHeadline()).toHaveTextContent('1.610,14867');
   expect(services.clipboard.text).toBe('1610,148672');
@@ -93,7 +85,7 @@ test.each([
   ['meters', 'Meter'],
 ])('lists the exact match of %j first', async (query, unitName) => {
   await renderTool('unit-converter');
-  pressButton('Search all units');
+  await pressControl('Search all units');
   enterText('Search', query);
 
   const [firstOption] = screen.getAllByRole('radio', { name: / · / });
@@ -104,6 +96,6 @@ test('converts from metric units by default on a metric device', async () => {
   await renderTool('unit-converter', {}, GERMAN_SERVICES);
   expect(screen.getByRole('button', { name: 'From: Kilometer' })).toBeOnTheScreen();
 
-  selectCategory('Weight');
+  await selectCategory('Weight');
   expect(screen.getByRole('button', { name: 'From: Kilogram' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { fillFields, GERMAN_SERVICES, getResult, openTool, pressControl } from '../../support/loan-tools';
+import { fillFields, GERMAN_SERVICES, getResult, openTool } from '../../support/loan-tools';
+import { pressControl } from '../../support/press-control';
 
 describe('mortgage', () => {
   test('shows the payment and the payoff month of the typed loan', async () => {

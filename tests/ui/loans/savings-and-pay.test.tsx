@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
-import { fillFields, GERMAN_SERVICES, getResult, openTool, pressControl } from '../../support/loan-tools';
+import { fillFields, GERMAN_SERVICES, getResult, openTool } from '../../support/loan-tools';
+import { pressControl } from '../../support/press-control';
 
 describe('compound interest', () => {
   test('uses the chosen compounding', async () => {

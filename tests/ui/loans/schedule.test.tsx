@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
-import { GERMAN_SERVICES, openTool, pressControl } from '../../support/loan-tools';
+import { GERMAN_SERVICES, openTool } from '../../support/loan-tools';
+import { pressControl } from '../../support/press-control';
 
 const path = '/tools/schedule';
 
