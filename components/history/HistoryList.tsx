@@ -51,8 +51,11 @@ export function HistoryList({
 }: Props): ReactNode {
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const now = useForegroundTime();
+  const scrolledFilterKeyRef = useRef(filterKey);
 
   useEffect(() => {
+    if (scrolledFilterKeyRef.current === filterKey) return;
+    scrolledFilterKeyRef.current = filterKey;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 

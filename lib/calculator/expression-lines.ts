@@ -67,20 +67,21 @@ export function layoutExpression(
   return lines;
 }
 
-export function findCaretLineIndex(lines: ExpressionLine[], caret: number): number {
-  return Math.max(
+export function getLineText({ cells }: ExpressionLine): string {
+  return cells.map(({ text }) => text).join('');
+}
+
+/** Returns the line of `caret` and its distance, in em, from the end of that line. */
+export function locateCaret(lines: ExpressionLine[], caret: number): { lineIndex: number; distance: number } {
+  const lineIndex = Math.max(
     0,
     lines.findLastIndex(({ cells }) => cells.length > 0 && cells[0].end <= caret),
   );
-}
-
-export function splitLineAtCaret(
-  { cells }: ExpressionLine,
-  caret: number,
-): { before: string; after: string } {
-  const parts = { before: '', after: '' };
-  for (const cell of cells) parts[cell.end <= caret ? 'before' : 'after'] += cell.text;
-  return parts;
+  const distance = lines[lineIndex].cells.reduce(
+    (width, cell) => (cell.end > caret ? width + cell.width : width),
+    0,
+  );
+  return { lineIndex, distance };
 }
 
 /** Returns the caret offset nearest to a point `distance` em left of the end of `line`. */

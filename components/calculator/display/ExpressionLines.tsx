@@ -6,9 +6,9 @@ import { FONT_FAMILY } from '@/constants/tokens';
 import { useLocale } from '@/context/locale';
 import type { CalculatorState } from '@/lib/calculator/calculator-state';
 import {
-  findCaretLineIndex,
+  getLineText,
   layoutExpression,
-  splitLineAtCaret,
+  locateCaret,
   type ExpressionLine,
 } from '@/lib/calculator/expression-lines';
 import { NO_BREAK_SPACE, type NumberFormat } from '@/lib/number-format/number-format';
@@ -30,50 +30,47 @@ export function getLines(
   return layoutExpression(state.justEvaluated ? `${state.expression}=` : state.expression, format, maxWidth);
 }
 
-export function ExpressionLines({
-  store,
-  metrics,
-}: {
-  store: SessionStore;
-  metrics: DisplayMetrics;
-}): ReactNode {
+type Props = { store: SessionStore; metrics: DisplayMetrics };
+
+/** Each line is one Text and the caret lies above them, so typing at the end changes a single view. */
+export function ExpressionLines({ store, metrics }: Props): ReactNode {
   const state = useStore(store, ({ session }) => session.calculator);
   const lines = getLines(state, metrics, useLocale().numberFormat);
-  const caretLineIndex = state.justEvaluated ? -1 : findCaretLineIndex(lines, state.caret);
-  return lines.map((line, index) => {
-    const hasCaret = index === caretLineIndex;
-    const { before, after } = splitLineAtCaret(line, hasCaret ? state.caret : Infinity);
-    return <Line key={index} before={before} after={after} hasCaret={hasCaret} metrics={metrics} />;
-  });
+  const fontSize = metrics.expressionFontSize;
+  const lineHeight = getLineHeight(metrics);
+  const textStyle = [styles.line, { fontSize, lineHeight, height: lineHeight }];
+  const { lineIndex, distance } = locateCaret(lines, state.caret);
+  return (
+    <>
+      {lines.map((line, index) => (
+        <Text key={index} allowFontScaling={false} selectable={false} style={textStyle}>
+          {/* Text layout drops an ordinary space at the end of a line, which would misplace the caret. */}
+          {getLineText(line).replaceAll(' ', NO_BREAK_SPACE)}
+        </Text>
+      ))}
+      {!state.justEvaluated && (
+        <Caret top={lineIndex * lineHeight} right={distance * fontSize} height={lineHeight} />
+      )}
+    </>
+  );
 }
 
-type LineProps = { before: string; after: string; hasCaret: boolean; metrics: DisplayMetrics };
-
-function Line({ before, after, hasCaret, metrics }: LineProps): ReactNode {
-  const lineHeight = getLineHeight(metrics);
-  const textStyle = [styles.text, { fontSize: metrics.expressionFontSize, lineHeight }];
-  // Text layout drops an ordinary space at the end of a run, which would misplace the caret.
-  const renderText = (text: string): ReactNode => (
-    <Text allowFontScaling={false} selectable={false} style={textStyle}>
-      {text.replaceAll(' ', NO_BREAK_SPACE)}
-    </Text>
-  );
-  return (
-    <View style={[styles.line, { height: lineHeight }]}>
-      {renderText(before)}
-      {hasCaret && <View testID="caret" style={styles.caret} />}
-      {after !== '' && renderText(after)}
-    </View>
-  );
+function Caret(position: { top: number; right: number; height: number }): ReactNode {
+  return <View testID="caret" style={[styles.caret, position]} />;
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', justifyContent: 'flex-end' },
-  text: {
-    flexShrink: 0,
+  line: {
+    paddingRight: CARET_WIDTH / 2,
     fontFamily: FONT_FAMILY.medium,
     fontVariant: ['tabular-nums'],
     color: FIXED_COLORS.onGradientSecondary,
+    textAlign: 'right',
   },
-  caret: { width: CARET_WIDTH, marginLeft: 1, borderRadius: 1, backgroundColor: FIXED_COLORS.onGradient },
+  caret: {
+    position: 'absolute',
+    width: CARET_WIDTH,
+    borderRadius: 1,
+    backgroundColor: FIXED_COLORS.onGradient,
+  },
 });

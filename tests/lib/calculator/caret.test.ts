@@ -3,8 +3,9 @@ import { insertValue, moveCaret, pressKey } from '@/lib/calculator/calculator';
 import {
   getAdjacentCaret,
   getCaretAt,
+  getLineText,
   layoutExpression,
-  splitLineAtCaret,
+  locateCaret,
 } from '@/lib/calculator/expression-lines';
 import { estimateTextWidth } from '@/lib/text-metrics';
 import { createStateWithCaret, markCaret, US_FORMAT } from '../../support/calculator-state';
@@ -64,7 +65,7 @@ describe('editing at the caret', () => {
 
 describe('expression lines', () => {
   const getTexts = (expression, maxWidth) =>
-    layoutExpression(expression, US_FORMAT, maxWidth).map((line) => splitLineAtCaret(line, Infinity).before);
+    layoutExpression(expression, US_FORMAT, maxWidth).map(getLineText);
 
   test('break before an operator', () => {
     expect(getTexts('1234+(5678×9)', 6)).toEqual(['1,234', ' + (5,678', ' × 9)']);
@@ -77,6 +78,11 @@ describe('expression lines', () => {
   test('map a point to the caret offset, ignoring group separators', () => {
     const [line] = layoutExpression('1234567+8', US_FORMAT, 100);
     expect(getCaretAt(line, estimateTextWidth('67 + 8'))).toBe(5);
+  });
+
+  test('locate the caret on its line', () => {
+    const lines = layoutExpression('1234+(5678×9)', US_FORMAT, 6);
+    expect(locateCaret(lines, 8)).toEqual({ lineIndex: 1, distance: estimateTextWidth('78') });
   });
 
   test('map a point left of the text to its start', () => {
