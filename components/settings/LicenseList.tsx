@@ -4,19 +4,16 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog, dialogStyles } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
-import licenses from '@/constants/licenses.json';
+import { getLicenseText, LICENSED_WORKS, type LicensedWork } from '@/lib/licenses';
 import { ListCard } from './ListCard';
 
-type LicensedWork = (typeof licenses.works)[number];
-
-/** Lists constants/licenses.json, which dev/licenses/generate.mjs writes. */
 export function LicenseList(): ReactNode {
   const [openWork, setOpenWork] = useState<LicensedWork | null>(null);
   const closeDialog = (): void => setOpenWork(null);
   return (
     <>
       <ListCard
-        data={licenses.works}
+        data={LICENSED_WORKS}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
           <ListRow title={item.name} subtitle={item.license} onPress={() => setOpenWork(item)} />
@@ -33,7 +30,7 @@ export function LicenseList(): ReactNode {
           {/* Focusable, so that a hardware keyboard can scroll the text. */}
           <View tabIndex={0}>
             <AppText variant="caption" color="secondaryText" selectable>
-              {licenses.texts[openWork.textIndex]}
+              {getLicenseText(openWork)}
             </AppText>
           </View>
         </Dialog>

@@ -68,9 +68,13 @@ const works = [
   ...ASSETS.map(({ textPath, ...asset }) => ({ ...asset, text: readLicenseText(textPath) })),
   ...[...packagesByName.keys()].sort().map((name) => packagesByName.get(name)),
 ];
-const texts = [...new Set(works.map((work) => work.text))];
+// Most licenses differ only in their copyright line, so each distinct paragraph is stored once.
+const paragraphs = [...new Set(works.flatMap(({ text }) => text.split('\n\n')))];
 const output = {
-  works: works.map(({ text, ...work }) => ({ ...work, textIndex: texts.indexOf(text) })),
-  texts,
+  works: works.map(({ text, ...work }) => ({
+    ...work,
+    paragraphIndexes: text.split('\n\n').map((paragraph) => paragraphs.indexOf(paragraph)),
+  })),
+  paragraphs,
 };
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(output, null, 2)}\n`);

@@ -1,16 +1,12 @@
 // When one of these fails, run `npm run licenses`.
-import licenses from '@/constants/licenses.json';
+import { getLicenseText, LICENSED_WORKS } from '@/lib/licenses';
 import lockfile from '@/package-lock.json';
 import manifest from '@/package.json';
 
 const ASSET_NAMES = ['Space Grotesk', 'Ionicons', 'EFF Short Wordlist'];
 
-function getLicenseText(name) {
-  return licenses.texts[licenses.works.find((work) => work.name === name).textIndex];
-}
-
 test('every runtime dependency is listed', () => {
-  const listedNames = licenses.works.map(({ name }) => name);
+  const listedNames = LICENSED_WORKS.map(({ name }) => name);
   expect(Object.keys(manifest.dependencies).filter((name) => !listedNames.includes(name))).toEqual([]);
 });
 
@@ -18,9 +14,9 @@ test('every listed package is installed under the listed license', () => {
   const installed = Object.entries(lockfile.packages).map(
     ([directory, { license }]) => `${directory.split('node_modules/').at(-1)}: ${license}`,
   );
-  const listed = licenses.works
-    .filter(({ name }) => !ASSET_NAMES.includes(name))
-    .map(({ name, license }) => `${name}: ${license}`);
+  const listed = LICENSED_WORKS.filter(({ name }) => !ASSET_NAMES.includes(name)).map(
+    ({ name, license }) => `${name}: ${license}`,
+  );
   expect(listed.filter((entry) => !installed.includes(entry))).toEqual([]);
 });
 
@@ -29,5 +25,5 @@ test.each([
   ['Ionicons', 'Copyright (c) 2015-present Ionic'],
   ['EFF Short Wordlist', 'Electronic Frontier Foundation'],
 ])('%s has its license text', (name, expectedText) => {
-  expect(getLicenseText(name)).toContain(expectedText);
+  expect(getLicenseText(LICENSED_WORKS.find((work) => work.name === name))).toContain(expectedText);
 });
