@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack } from '@/components/ui/ScreenHeader';
+import { navigateBack } from '@/components/ui/navigate-back';
 import { TextPromptDialog } from '@/components/ui/TextPromptDialog';
 import { MAX_SESSION_COUNT, MAX_SESSION_NAME_LENGTH } from '@/constants/limits';
 import { useIsPremium, useRunWithPremium } from '@/context/premium';

@@ -5,7 +5,7 @@ import type { PickerOption } from '@/components/tools/shared/OptionPickerDialog'
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { MessageState } from '@/components/ui/MessageState';
-import { navigateBack } from '@/components/ui/ScreenHeader';
+import { navigateBack } from '@/components/ui/navigate-back';
 import { contentStyles } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Currency } from '@/constants/currencies';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyFace } from '@/components/calculator/keypad/KeyFace';
+import { EDIT_MODE } from '@/components/calculator/keypad/use-keypad-editor';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -36,7 +37,7 @@ export function KeypadSection(): ReactNode {
           icon="move-outline"
           title="Edit keypad"
           subtitle="Put the keys where you want them"
-          onPress={() => router.dismissTo({ pathname: '/', params: { mode: 'edit-keypad' } })}
+          onPress={() => router.dismissTo({ pathname: '/', params: { mode: EDIT_MODE } })}
         />
       </Card>
     </Section>

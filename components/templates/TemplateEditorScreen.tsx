@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { navigateBack } from '@/components/ui/ScreenHeader';
+import { navigateBack } from '@/components/ui/navigate-back';
 import { TextField } from '@/components/ui/TextField';
 import { useLocale } from '@/context/locale';
 import { useStores } from '@/context/stores';

@@ -88,7 +88,7 @@ export function DialogPanel({
 
 /** `button` makes the buttons of a footer share its width. `rows` lets ListRow reach the panel's edges. */
 export const dialogStyles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 110 },
+  button: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
   rows: { marginHorizontal: -SPACE.lg },
 });
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FONT_FAMILY } from '@/constants/tokens';
 import { usePalette } from '@/context/palette';
@@ -27,10 +27,17 @@ export function FittedNumber({
 }: Props): ReactNode {
   const palette = usePalette();
   const [width, setWidth] = useState(Infinity);
+  const viewRef = useRef<View>(null);
+  const updateWidth = (nextWidth: number): void => setWidth(nextWidth || Infinity);
+  // onLayout arrives after the first frame, which would show an ellipsis.
+  useLayoutEffect(() => {
+    viewRef.current?.measure((_x, _y, measuredWidth) => updateWidth(measuredWidth));
+  }, []);
   const fontSize = getFittedFontSize(text, width, maxFontSize);
   return (
     <View
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width || Infinity)}
+      ref={viewRef}
+      onLayout={(event) => updateWidth(event.nativeEvent.layout.width)}
       style={[styles.container, { height: Math.ceil(maxFontSize * LINE_HEIGHT_RATIO) }, style]}
     >
       <Text

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -12,12 +11,7 @@ import {
 import { createStyleHook } from '@/context/palette';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-
-/** Falls back to the calculator when a deep link opened the screen. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
+import { navigateBack } from './navigate-back';
 
 export type ScreenHeaderProps = {
   title: string;

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -21,6 +21,7 @@ export function ToastHost(): ReactNode {
   const { toasts } = useStores();
   const toast = useStore(toasts, (state) => state.toast);
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const fadeIn = useFadeIn();
 
   useEffect(() => {
@@ -33,7 +34,9 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const isError = toast.tone === 'error';
   return (
-    <Animated.View style={[styles.area, { top: insets.top + TOP_OFFSET }, fadeIn]}>
+    <Animated.View
+      style={[styles.area, { top: insets.top + TOP_OFFSET }, width > height && styles.landscapeArea, fadeIn]}
+    >
       <View role="alert" testID="toast" style={styles.toast}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color={isError ? 'danger' : 'accent'} />
         <AppText variant="control" style={styles.message}>
@@ -52,6 +55,8 @@ const useStyles = createStyleHook((palette) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  // In landscape, the keypad is on the right.
+  landscapeArea: { right: '46%' },
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',

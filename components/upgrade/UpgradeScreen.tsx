@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { navigateBack, ScreenHeader } from '@/components/ui/ScreenHeader';
+import { navigateBack } from '@/components/ui/navigate-back';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useIsPremium } from '@/context/premium';
 import { BenefitList } from './BenefitList';

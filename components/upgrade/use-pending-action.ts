@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { navigateBack } from '@/components/ui/ScreenHeader';
+import { navigateBack } from '@/components/ui/navigate-back';
 import { useIsPremium } from '@/context/premium';
 import { useStores } from '@/context/stores';
 import { BILLING_OUTCOME_MESSAGES } from '@/lib/premium/billing-outcome';

@@ -35,4 +35,5 @@ export async function openScene(page: Page, scene: Scene) {
   await openApp(page, scene);
   await scene.prepare?.(page);
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })));
 }

@@ -1,8 +1,7 @@
-// expo-router/testing-library replaces react-native-reanimated with this module, which lacks these functions.
+// expo-router/testing-library replaces react-native-reanimated with this module, which lacks useReducedMotion.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
-  clamp: (value, min, max) => Math.min(Math.max(value, min), max),
 }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

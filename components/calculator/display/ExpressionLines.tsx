@@ -40,6 +40,8 @@ export function ExpressionLines({ store, metrics }: Props): ReactNode {
   const lineHeight = getLineHeight(metrics);
   const textStyle = [styles.line, { fontSize, lineHeight, height: lineHeight }];
   const { lineIndex, distance } = locateCaret(lines, state.caret);
+  // At the end of a line the caret stands in the padding; elsewhere it is centered between two characters.
+  const caretRight = distance === 0 ? 0 : distance * fontSize + CARET_WIDTH;
   return (
     <>
       {lines.map((line, index) => (
@@ -48,9 +50,7 @@ export function ExpressionLines({ store, metrics }: Props): ReactNode {
           {getLineText(line).replaceAll(' ', NO_BREAK_SPACE)}
         </Text>
       ))}
-      {!state.justEvaluated && (
-        <Caret top={lineIndex * lineHeight} right={distance * fontSize} height={lineHeight} />
-      )}
+      {!state.justEvaluated && <Caret top={lineIndex * lineHeight} right={caretRight} height={lineHeight} />}
     </>
   );
 }
@@ -61,7 +61,7 @@ function Caret(position: { top: number; right: number; height: number }): ReactN
 
 const styles = StyleSheet.create({
   line: {
-    paddingRight: CARET_WIDTH / 2,
+    paddingRight: CARET_WIDTH + 1,
     fontFamily: FONT_FAMILY.medium,
     fontVariant: ['tabular-nums'],
     color: FIXED_COLORS.onGradientSecondary,

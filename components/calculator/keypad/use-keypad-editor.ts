@@ -6,7 +6,7 @@ import { useSetting, useUpdateSettings } from '@/context/settings';
 import { replaceOptionalKey, swapKeys } from '@/lib/settings/keypad-layout';
 import { describeKey } from './key-descriptions';
 
-const EDIT_MODE = 'edit-keypad';
+export const EDIT_MODE = 'edit-keypad';
 
 export type KeypadEditor = {
   isEditing: boolean;

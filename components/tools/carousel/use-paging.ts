@@ -12,12 +12,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { TRANSITION_DURATION_MS } from '@/constants/tokens';
 import { useIsAnimationEnabled } from '@/context/settings';
-
-const ACTIVATION_DISTANCE = 16;
-/** A release pages when the drag, extended by its velocity for this time, covers the fraction below. */
-const PROJECTION_SECONDS = 0.15;
-const PAGING_FRACTION = 0.25;
-const OVERSCROLL_RESISTANCE = 0.25;
+import { getDragPosition, getReleaseIndex, PAGING_ACTIVATION_DISTANCE } from '@/lib/paging';
 
 type Options = { index: number; pageCount: number; pageWidth: number; onChange: (index: number) => void };
 
@@ -50,20 +45,17 @@ export function usePaging({ index, pageCount, pageWidth, onChange }: Options): P
 
   const gesture = Gesture.Pan()
     .withTestId('tool-paging')
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .activeOffsetX([-PAGING_ACTIVATION_DISTANCE, PAGING_ACTIVATION_DISTANCE])
+    .failOffsetY([-PAGING_ACTIVATION_DISTANCE, PAGING_ACTIVATION_DISTANCE])
     .onTouchesMove((_event, manager) => {
       if (isKeyboardVisible || isPagingLocked.get()) manager.fail();
     })
     .onUpdate(({ translationX }) => {
-      const dragPosition = targetIndex.get() - translationX / pageWidth;
-      const boundedPosition = Math.min(pageCount - 1, Math.max(0, dragPosition));
-      position.set(boundedPosition + (dragPosition - boundedPosition) * OVERSCROLL_RESISTANCE);
+      position.set(getDragPosition({ index: targetIndex.get(), pageCount, pageWidth }, translationX));
     })
-    .onEnd(({ translationX, velocityX }, isSuccessful) => {
-      const pageFraction = -(translationX + velocityX * PROJECTION_SECONDS) / pageWidth;
-      const step = isSuccessful && Math.abs(pageFraction) > PAGING_FRACTION ? Math.sign(pageFraction) : 0;
-      const nextIndex = Math.min(pageCount - 1, Math.max(0, targetIndex.get() + step));
+    .onEnd((event, isSuccessful) => {
+      const pager = { index: targetIndex.get(), pageCount, pageWidth };
+      const nextIndex = isSuccessful ? getReleaseIndex(pager, event) : pager.index;
       if (nextIndex !== targetIndex.get()) scheduleOnRN(onChange, nextIndex);
       targetIndex.set(nextIndex);
       position.set(animateTo(nextIndex, duration));
