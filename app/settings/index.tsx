@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { DataSection } from '@/components/data/DataSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
@@ -11,17 +11,23 @@ import { Screen } from '@/components/ui/Screen';
 import { PremiumSection } from '@/components/upgrade/PremiumSection';
 
 export default function SettingsRoute(): ReactNode {
+  // The sections below the first screen render after the transition has started.
+  const isFirstRender = useDeferredValue(false, true);
   return (
     <Screen title="Settings">
       <ThemeSection />
       <DisplaySection />
-      <KeypadSection />
-      <HistorySection />
-      <FeedbackSection />
-      <ToolsSection />
-      <PremiumSection />
-      <DataSection />
-      <AboutSection />
+      {!isFirstRender && (
+        <>
+          <KeypadSection />
+          <HistorySection />
+          <FeedbackSection />
+          <ToolsSection />
+          <PremiumSection />
+          <DataSection />
+          <AboutSection />
+        </>
+      )}
     </Screen>
   );
 }

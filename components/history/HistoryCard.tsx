@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { HighlightedText } from '@/components/ui/HighlightedText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,14 +10,9 @@ import { createStyleHook } from '@/context/palette';
 import { useSetting } from '@/context/settings';
 import { formatExpression } from '@/lib/expression/format-expression';
 import type { HistoryEntry } from '@/lib/history/history-entry';
-import {
-  BLANK_QUERY,
-  findNumericMatches,
-  findTextMatches,
-  type SearchQuery,
-} from '@/lib/history/search-query';
 import { formatNumber } from '@/lib/number-format/format-number';
 import { getFittedFontSize } from '@/lib/text-metrics';
+import { SearchableText } from './SearchableText';
 
 const RESULT_FONT_SIZES = { comfortable: 22, compact: 17 };
 const MAX_SHORT_EXPRESSION_LENGTH = 40;
@@ -30,13 +24,12 @@ type Props = {
   entry: Pick<HistoryEntry, 'expression' | 'result' | 'comment' | 'pinned' | 'templateName'>;
   /** The entry's time or day, as text. */
   timeLabel: string;
-  query?: SearchQuery;
   /** Without `actions` the card is a static preview. */
   actions?: { onInsert: () => void; onOpenMenu: () => void };
 };
 
 /** One calculation, in the density and number format of the settings. */
-export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: Props): ReactNode {
+export function HistoryCard({ entry, timeLabel, actions }: Props): ReactNode {
   const styles = useStyles();
   const { numberFormat } = useLocale();
   const density = useSetting('historyDensity');
@@ -56,7 +49,7 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
           color="secondaryText"
           style={styles.wrappingText}
         >
-          <HighlightedText text={expression} ranges={findNumericMatches(expression, query, numberFormat)} />
+          <SearchableText text={expression} isNumeric />
         </AppText>
         <View style={styles.time}>
           {entry.pinned && <Icon name="pin" size={14} color="accent" />}
@@ -70,12 +63,10 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
         maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, maxResultSize / resultSize)}
         style={{ fontSize: resultSize }}
       >
-        <HighlightedText text={result} ranges={findNumericMatches(result, query, numberFormat)} />
+        <SearchableText text={result} isNumeric />
       </AppText>
-      {entry.templateName ? (
-        <AnnotationLine icon="documents-outline" text={entry.templateName} query={query} />
-      ) : null}
-      {entry.comment ? <AnnotationLine icon="chatbubble-outline" text={entry.comment} query={query} /> : null}
+      {entry.templateName ? <AnnotationLine icon="documents-outline" text={entry.templateName} /> : null}
+      {entry.comment ? <AnnotationLine icon="chatbubble-outline" text={entry.comment} /> : null}
     </>
   );
 
@@ -111,15 +102,7 @@ export function HistoryCard({ entry, timeLabel, query = BLANK_QUERY, actions }: 
   );
 }
 
-function AnnotationLine({
-  icon,
-  text,
-  query,
-}: {
-  icon: IconName;
-  text: string;
-  query: SearchQuery;
-}): ReactNode {
+function AnnotationLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.line}>
@@ -127,7 +110,7 @@ function AnnotationLine({
         <Icon name={icon} size={14} color="secondaryText" />
       </View>
       <AppText variant="caption" style={styles.wrappingText}>
-        <HighlightedText text={text} ranges={findTextMatches(text, query)} />
+        <SearchableText text={text} />
       </AppText>
     </View>
   );

@@ -16,6 +16,7 @@ import { EntryMenu } from './EntryMenu';
 import { HistoryHeader } from './HistoryHeader';
 import { HistoryList } from './HistoryList';
 import { OperatorChips } from './OperatorChips';
+import { SearchQueryContext } from './SearchableText';
 
 /** The inside of the History sheet, for the active session. */
 export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode {
@@ -67,14 +68,15 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
           <OperatorChips value={operator} onChange={setOperator} style={styles.filter} />
         </View>
       )}
-      <HistoryList
-        entries={matches}
-        query={query}
-        filterKey={`${operator} ${listedSearchText}`}
-        emptyState={<EmptyHistory onClearFilter={clearFilter} onClose={onClose} />}
-        onInsert={insertResult}
-        onOpenMenu={openEntryMenu}
-      />
+      <SearchQueryContext value={query}>
+        <HistoryList
+          entries={matches}
+          filterKey={`${operator} ${listedSearchText}`}
+          emptyState={<EmptyHistory onClearFilter={clearFilter} onClose={onClose} />}
+          onInsert={insertResult}
+          onOpenMenu={openEntryMenu}
+        />
+      </SearchQueryContext>
       {menuEntry && (
         <EntryMenu
           entry={menuEntry}

@@ -9,7 +9,6 @@ import { useLocale } from '@/context/locale';
 import { formatDay, formatTime } from '@/lib/format-timestamp';
 import type { HistoryEntry } from '@/lib/history/history-entry';
 import { createHistoryRows, type HistoryRow } from '@/lib/history/history-rows';
-import type { SearchQuery } from '@/lib/history/search-query';
 import { HistoryCard } from './HistoryCard';
 
 // Only the top of the list is visible when the sheet starts to slide in.
@@ -18,7 +17,6 @@ const BATCH_ROW_COUNT = 8;
 const RENDERED_VIEWPORT_COUNT = 3;
 
 type RowProps = {
-  query: SearchQuery;
   onInsert: (entry: HistoryEntry) => void;
   onOpenMenu: (entry: HistoryEntry) => void;
 };
@@ -41,14 +39,7 @@ function useForegroundTime(): number {
   return timestamp;
 }
 
-export function HistoryList({
-  entries,
-  query,
-  filterKey,
-  emptyState,
-  onInsert,
-  onOpenMenu,
-}: Props): ReactNode {
+export function HistoryList({ entries, filterKey, emptyState, onInsert, onOpenMenu }: Props): ReactNode {
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const now = useForegroundTime();
   const scrolledFilterKeyRef = useRef(filterKey);
@@ -61,9 +52,7 @@ export function HistoryList({
 
   function renderRow({ item: row }: { item: HistoryRow }): ReactElement {
     if (row.type === 'entry') {
-      return (
-        <EntryRow entry={row.entry} now={now} query={query} onInsert={onInsert} onOpenMenu={onOpenMenu} />
-      );
+      return <EntryRow entry={row.entry} now={now} onInsert={onInsert} onOpenMenu={onOpenMenu} />;
     }
     return (
       <SectionLabel style={styles.heading}>
@@ -92,7 +81,7 @@ export function HistoryList({
 
 type EntryRowProps = RowProps & { entry: HistoryEntry; now: number };
 
-function EntryRow({ entry, now, query, onInsert, onOpenMenu }: EntryRowProps): ReactNode {
+function EntryRow({ entry, now, onInsert, onOpenMenu }: EntryRowProps): ReactNode {
   const { uses24HourClock } = useLocale().device;
   return (
     <View style={styles.entry}>
@@ -102,7 +91,6 @@ function EntryRow({ entry, now, query, onInsert, onOpenMenu }: EntryRowProps): R
         timeLabel={
           entry.pinned ? formatDay(entry.createdAt, now) : formatTime(entry.createdAt, uses24HourClock)
         }
-        query={query}
         actions={{ onInsert: () => onInsert(entry), onOpenMenu: () => onOpenMenu(entry) }}
       />
     </View>
