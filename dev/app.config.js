@@ -8,7 +8,6 @@ module.exports = {
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  extra: { router: { sitemap: false } },
   web: { output: 'single' },
   extra: { router: { sitemap: false }, supportsRTL: false },
   experiments: { reactCompiler: expo.experiments.reactCompiler },

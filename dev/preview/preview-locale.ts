@@ -9,7 +9,7 @@ const CURRENCY_CODES_BY_REGION: Record<string, string> = {
   JP: 'JPY',
 };
 
-/** A browser reports neither a currency nor a measurement system, so both are derived from its region. */
+/** A browser reports no currency, measurement system or clock setting, so they are derived from its region. */
 export const previewLocaleSource: LocaleSource = {
   getLocale() {
     const locale = deviceLocaleSource.getLocale();
@@ -18,6 +18,7 @@ export const previewLocaleSource: LocaleSource = {
       ...locale,
       currencyCode: CURRENCY_CODES_BY_REGION[regionCode] ?? 'USD',
       measurementSystem: regionCode === 'US' ? 'imperial' : 'metric',
+      uses24HourClock: regionCode !== 'US',
     };
   },
 };
