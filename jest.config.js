@@ -18,7 +18,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, the first UI test of a worker also transforms the app and React Native.
+  testTimeout: 300_000,
   projects: [
     {
       displayName: 'logic',
