@@ -20,7 +20,7 @@ export function createWriteQueue(
 ): WriteQueue {
   let pendingWrites: PendingWrite[] = [];
   let activeFlush: Promise<boolean> | null = null;
-  let flushTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function writePending(): Promise<boolean> {
     let isFailing = false;
@@ -33,20 +33,15 @@ export function createWriteQueue(
       }
     } catch {
       isFailing = true;
-      scheduleFlush(RETRY_DELAY_MS);
+      retryTimer = setTimeout(flush, RETRY_DELAY_MS);
     }
     activeFlush = null;
     onFailureChange(isFailing);
     return !isFailing;
   }
 
-  function scheduleFlush(delayMs: number): void {
-    clearTimeout(flushTimer);
-    flushTimer = setTimeout(flush, delayMs);
-  }
-
   function flush(): Promise<boolean> {
-    clearTimeout(flushTimer);
+    clearTimeout(retryTimer);
     activeFlush ??= Promise.resolve().then(writePending);
     return activeFlush;
   }
@@ -56,14 +51,13 @@ export function createWriteQueue(
       // Only the last write may be superseded; replacing an earlier one would reorder keys.
       if (pendingWrites.at(-1)?.key === write.key) pendingWrites.pop();
       pendingWrites.push(write);
-      // A microtask would run before React Native mounts the frame that shows the change.
-      scheduleFlush(0);
+      void flush();
     },
     flush,
     async discard() {
       pendingWrites = [];
       await activeFlush;
-      clearTimeout(flushTimer);
+      clearTimeout(retryTimer);
     },
   };
 }

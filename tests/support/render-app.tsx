@@ -4,8 +4,6 @@ import { createFakeServices } from '@/dev/fakes/fake-services';
 import { createSeededStorage } from '@/dev/fakes/memory-storage';
 import { PREMIUM_ENTITLEMENT } from '@/dev/sample-data/entitlement';
 
-const FRAME_DURATION_MS = 16;
-
 /** Advances the fake clock and settles the promises and renders that result. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -21,8 +19,7 @@ async function mountApp(services, initialUrl) {
     getPathname,
     /** Simulates a force-quit and a new launch on the same storage. */
     async relaunch(url = initialUrl) {
-      // A write starts after the frame that shows its change.
-      await advanceTime(FRAME_DURATION_MS);
+      await advanceTime();
       screen.unmount();
       return mountApp(services, url);
     },
