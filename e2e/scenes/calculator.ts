@@ -27,7 +27,7 @@ async function startDrag(page) {
   const dispatchTouch = await createTouchDispatcher(page);
   const target = await getCenter(page.getByTestId('key-7'));
   await dispatchTouch('touchStart', await getCenter(page.getByTestId('key-divide')));
-  await dispatchTouch('touchMove', { x: target.x + 24, y: target.y - 16 });
+  await dispatchTouch('touchMove', { x: target.x + 34, y: target.y - 16 });
 }
 
 export const scenes: Scene[] = [
