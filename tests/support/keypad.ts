@@ -41,7 +41,10 @@ export async function longPressKey(keyId) {
   await sendKeypadTouch('Up', center);
 }
 
-export const getDisplayValue = () => screen.getByTestId('display-value').props.children;
+const getTextContent = (node) =>
+  typeof node === 'string' ? node : node.children.map(getTextContent).join('');
+
+export const getDisplayValue = () => getTextContent(screen.getByTestId('display-value'));
 
 export function getSlotLabels() {
   return screen.getAllByRole('radio', { name: /^Slot \d:/ }).map((slot) => slot.props.accessibilityLabel);

@@ -1,11 +1,10 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useLocale } from '@/context/locale';
 import { useStores } from '@/context/stores';
 import { getAdjacentCaret, getCaretAt } from '@/lib/calculator/expression-lines';
-import { ExpressionLines, getLineHeight, getLines } from './ExpressionLines';
-import type { SessionPageProps } from './SessionPage';
+import type { DisplaySource } from './display-content';
+import { ExpressionLines } from './ExpressionLines';
 
 const CARET_ACTIONS = [
   { name: 'previous', label: 'Move cursor left' },
@@ -17,10 +16,16 @@ const CARET_ACTIONS = [
 const TAP_MARGIN = { top: 24 };
 const MAX_TAP_DISTANCE = 10;
 
-/** Scrolls the expression and moves its caret. It does not render on a key press; ExpressionLines does. */
-export function ExpressionView({ store, metrics, isActive }: SessionPageProps): ReactNode {
+/** Scrolls the expression and moves its caret. */
+export function ExpressionView({
+  source,
+  isActive,
+}: {
+  source: DisplaySource;
+  isActive: boolean;
+}): ReactNode {
+  const { store, metrics } = source;
   const { calculator } = useStores();
-  const { numberFormat } = useLocale();
   const scrollViewRef = useRef<ScrollView>(null);
   const isScrolledByUserRef = useRef(false);
 
@@ -39,8 +44,8 @@ export function ExpressionView({ store, metrics, isActive }: SessionPageProps): 
     .hitSlop(TAP_MARGIN)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
-      const lines = getLines(store.getState().session.calculator, metrics, numberFormat);
-      const lineIndex = Math.max(0, Math.min(lines.length - 1, Math.floor(y / getLineHeight(metrics))));
+      const { lines } = source.getContent();
+      const lineIndex = Math.max(0, Math.min(lines.length - 1, Math.floor(y / metrics.expressionLineHeight)));
       calculator.moveCaret(
         getCaretAt(lines[lineIndex], (metrics.contentWidth - x) / metrics.expressionFontSize),
       );
@@ -70,7 +75,7 @@ export function ExpressionView({ store, metrics, isActive }: SessionPageProps): 
           accessibilityActions={CARET_ACTIONS}
           onAccessibilityAction={(event) => moveCaretByAction(event.nativeEvent.actionName)}
         >
-          <ExpressionLines store={store} metrics={metrics} />
+          <ExpressionLines source={source} />
         </View>
       </GestureDetector>
     </ScrollView>

@@ -1,22 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
-import { useStore } from 'zustand';
 import { FIXED_COLORS } from '@/constants/palette';
 import { FONT_FAMILY, MIN_TARGET_SIZE } from '@/constants/tokens';
-import { useLocale } from '@/context/locale';
-import { useSetting } from '@/context/settings';
-import { formatDisplayValue } from '@/lib/calculator/format-display-value';
-import { getFittedFontSize } from '@/lib/text-metrics';
 import { ClipboardMenu } from './ClipboardMenu';
+import { useDisplayContent, type DisplaySource } from './display-content';
 import { LINE_HEIGHT_RATIO } from './display-metrics';
-import type { SessionPageProps } from './SessionPage';
+
+type Props = { source: DisplaySource; isActive: boolean };
 
 /** The large line. A tap or a long-press offers Copy and Paste. */
-export function ResultLine(props: SessionPageProps): ReactNode {
+export function ResultLine(props: Props): ReactNode {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const openMenu = (): void => setIsMenuOpen(true);
-  const height = props.metrics.valueFontSize * LINE_HEIGHT_RATIO;
-  // The button takes its accessibility label from its text, so a key press renders only ResultText.
+  const height = props.source.metrics.valueFontSize * LINE_HEIGHT_RATIO;
+  // The button takes its accessibility label from its text, so a key press does not render it.
   return (
     <>
       <Pressable
@@ -33,10 +30,8 @@ export function ResultLine(props: SessionPageProps): ReactNode {
   );
 }
 
-function ResultText({ store, metrics, isActive }: SessionPageProps): ReactNode {
-  const calculator = useStore(store, (state) => state.session.calculator);
-  const text = formatDisplayValue(calculator, useLocale().numberFormat, useSetting('decimalPlaces'));
-  const fontSize = getFittedFontSize(text, metrics.contentWidth, metrics.valueFontSize);
+function ResultText({ source, isActive }: Props): ReactNode {
+  const fontSize = useDisplayContent(source, (content) => content.valueFontSize);
   return (
     <Text
       testID={isActive ? 'display-value' : undefined}
@@ -44,9 +39,13 @@ function ResultText({ store, metrics, isActive }: SessionPageProps): ReactNode {
       allowFontScaling={false}
       style={[styles.text, { fontSize, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }]}
     >
-      {text}
+      <ValueString source={source} />
     </Text>
   );
+}
+
+function ValueString({ source }: Pick<Props, 'source'>): ReactNode {
+  return useDisplayContent(source, (content) => content.value);
 }
 
 const styles = StyleSheet.create({

@@ -5,22 +5,28 @@ import { useStore } from 'zustand';
 import { TimerChip } from '@/components/tools/egg-timer/TimerChip';
 import { Icon } from '@/components/ui/Icon';
 import { SPACE } from '@/constants/tokens';
+import { useLocale } from '@/context/locale';
+import { useSetting } from '@/context/settings';
 import type { SessionStore } from '@/stores/sessions/session-store';
+import { createDisplaySource } from './display-content';
 import type { DisplayMetrics } from './display-metrics';
 import { DisplayPill } from './DisplayPill';
 import { ExpressionView } from './ExpressionView';
 import { ResultLine } from './ResultLine';
 import { SlotIndicator } from './SlotIndicator';
 
-export type SessionPageProps = { store: SessionStore; metrics: DisplayMetrics; isActive: boolean };
+type Props = { store: SessionStore; metrics: DisplayMetrics; isActive: boolean };
 
 function openSessions(): void {
   router.navigate('/sessions');
 }
 
-export function SessionPage(props: SessionPageProps): ReactNode {
-  const { padding, paddingTop, paddingBottom } = props.metrics;
-  const name = useStore(props.store, (state) => state.session.name);
+export function SessionPage({ store, metrics, isActive }: Props): ReactNode {
+  const { padding, paddingTop, paddingBottom } = metrics;
+  const format = useLocale().numberFormat;
+  const decimalPlaces = useSetting('decimalPlaces');
+  const name = useStore(store, (state) => state.session.name);
+  const source = createDisplaySource(store, { metrics, format, decimalPlaces });
   return (
     <View style={[styles.page, { paddingHorizontal: padding, paddingTop, paddingBottom }]}>
       <View style={styles.topRow}>
@@ -33,10 +39,10 @@ export function SessionPage(props: SessionPageProps): ReactNode {
           style={styles.sessionPill}
         />
         <TimerChip />
-        <SlotIndicator store={props.store} />
+        <SlotIndicator store={store} />
       </View>
-      <ExpressionView {...props} />
-      <ResultLine {...props} />
+      <ExpressionView source={source} isActive={isActive} />
+      <ResultLine source={source} isActive={isActive} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { MIN_TARGET_SIZE, SPACE } from '@/constants/tokens';
 
 export const LINE_HEIGHT_RATIO = 1.25;
+export const CARET_WIDTH = 2;
 
 /** Sizes in points. */
 export type DisplayMetrics = {
@@ -9,6 +10,7 @@ export type DisplayMetrics = {
   paddingBottom: number;
   contentWidth: number;
   expressionFontSize: number;
+  expressionLineHeight: number;
   valueFontSize: number;
 };
 
@@ -30,6 +32,7 @@ export function getDisplayMetrics(width: number, height: number, fontScale: numb
     paddingBottom,
     contentWidth: width - 2 * padding,
     expressionFontSize: Math.floor(expressionFontSize),
+    expressionLineHeight: Math.floor(expressionFontSize * LINE_HEIGHT_RATIO),
     valueFontSize: Math.floor(valueFontSize),
   };
 }
