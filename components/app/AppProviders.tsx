@@ -23,7 +23,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   }, [services]);
 
   useEffect(() => {
-    // Retries a failed write at once: timers stop in the background, where the system may kill the app.
+    // Starts pending writes at once: timers stop in the background, where the system may kill the app.
     const subscription = AppState.addEventListener('change', () => void loaded?.stores.repository.flush());
     return () => subscription.remove();
   }, [loaded]);

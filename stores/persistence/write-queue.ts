@@ -20,7 +20,7 @@ export function createWriteQueue(
 ): WriteQueue {
   let pendingWrites: PendingWrite[] = [];
   let activeFlush: Promise<boolean> | null = null;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let flushTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function writePending(): Promise<boolean> {
     let isFailing = false;
@@ -33,15 +33,20 @@ export function createWriteQueue(
       }
     } catch {
       isFailing = true;
-      retryTimer = setTimeout(flush, RETRY_DELAY_MS);
+      scheduleFlush(RETRY_DELAY_MS);
     }
     activeFlush = null;
     onFailureChange(isFailing);
     return !isFailing;
   }
 
+  function scheduleFlush(delayMs: number): void {
+    clearTimeout(flushTimer);
+    flushTimer = setTimeout(flush, delayMs);
+  }
+
   function flush(): Promise<boolean> {
-    clearTimeout(retryTimer);
+    clearTimeout(flushTimer);
     activeFlush ??= Promise.resolve().then(writePending);
     return activeFlush;
   }
@@ -51,13 +56,14 @@ export function createWriteQueue(
       // Only the last write may be superseded; replacing an earlier one would reorder keys.
       if (pendingWrites.at(-1)?.key === write.key) pendingWrites.pop();
       pendingWrites.push(write);
-      void flush();
+      // A microtask would run before React Native mounts the frame that shows the change.
+      scheduleFlush(0);
     },
     flush,
     async discard() {
       pendingWrites = [];
       await activeFlush;
-      clearTimeout(retryTimer);
+      clearTimeout(flushTimer);
     },
   };
 }

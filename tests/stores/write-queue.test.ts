@@ -72,7 +72,7 @@ test('stores a write that the status listener enqueues', async () => {
   const { storage, set, onFailureChange } = createQueue();
   onFailureChange.mockImplementationOnce(() => set('b', '2'));
   set('a', '1');
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.runAllTimersAsync();
   expect(storage.values.get('b')).toBe('2');
 });
 

@@ -4,6 +4,8 @@ import { createFakeServices } from '@/dev/fakes/fake-services';
 import { createSeededStorage } from '@/dev/fakes/memory-storage';
 import { PREMIUM_ENTITLEMENT } from '@/dev/sample-data/entitlement';
 
+const FRAME_DURATION_MS = 16;
+
 /** Advances the fake clock and settles the promises and renders that result. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -19,7 +21,8 @@ async function mountApp(services, initialUrl) {
     getPathname,
     /** Simulates a force-quit and a new launch on the same storage. */
     async relaunch(url = initialUrl) {
-      await advanceTime();
+      // A write starts after the frame that shows its change.
+      await advanceTime(FRAME_DURATION_MS);
       screen.unmount();
       return mountApp(services, url);
     },
