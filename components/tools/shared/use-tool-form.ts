@@ -1,8 +1,9 @@
+import { useCallback, useMemo } from 'react';
 import type * as v from 'valibot';
 import { useLocale } from '@/context/locale';
 import { useRecord } from '@/context/stores';
 import { Decimal } from '@/lib/decimal';
-import { createFields, type Fields } from '@/lib/tools/form/fields';
+import { createFieldBinder, type Fields } from '@/lib/tools/form/fields';
 import type { ToolFormDefinition } from '@/lib/tools/form/form-definition';
 import { restoreValues } from '@/lib/tools/form/restore-values';
 import { validateValues } from '@/lib/tools/form/validate-values';
@@ -30,14 +31,31 @@ export function useToolForm<Schema extends v.GenericSchema, Values extends Recor
 }: ToolFormDefinition<Schema, Values>): ToolForm<v.InferOutput<Schema>, Values> {
   const { numberFormat, measurementSystem, device } = useLocale();
   const currencyDigits = useCurrency().digits;
-  const record = useRecord(defineToolRecord(toolId));
+  const { data: record, update: updateRecord } = useRecord(defineToolRecord(toolId));
 
-  const defaults = getDefaults({
-    measurementSystem,
-    regionCode: device.regionCode,
-    scaleAmount: (amount) => (currencyDigits === 0 ? Decimal.mul(amount, 100).toString() : amount),
-  });
-  const values = restoreValues(schema, defaults, record.data.values);
+  // The defaults, `update` and the binder must outlast a keystroke, or every field would render again.
+  const defaults = useMemo(
+    () =>
+      getDefaults({
+        measurementSystem,
+        regionCode: device.regionCode,
+        scaleAmount: (amount) => (currencyDigits === 0 ? Decimal.mul(amount, 100).toString() : amount),
+      }),
+    [getDefaults, measurementSystem, device.regionCode, currencyDigits],
+  );
+  // Every field is stored, so a later change of the measurement system does not change a typed value's unit.
+  const update = useCallback(
+    (getNextValues: (values: Values) => Values) =>
+      updateRecord((state) => ({
+        toolId,
+        values: getNextValues(restoreValues(schema, defaults, state.values)),
+        updatedAt: Date.now(),
+      })),
+    [updateRecord, toolId, schema, defaults],
+  );
+  const bindFields = useMemo(() => createFieldBinder(schema, update), [schema, update]);
+
+  const values = restoreValues(schema, defaults, record.values);
   const hiddenValues = Object.fromEntries((getHiddenFields?.(values) ?? []).map((name) => [name, undefined]));
   const { inputs, errors } = validateValues(
     schema,
@@ -45,19 +63,10 @@ export function useToolForm<Schema extends v.GenericSchema, Values extends Recor
     numberFormat,
   );
 
-  // Every field is stored, so a later change of the measurement system does not change a typed value's unit.
-  function update(getNextValues: (values: Values) => Values): void {
-    record.update((state) => ({
-      toolId,
-      values: getNextValues(restoreValues(schema, defaults, state.values)),
-      updatedAt: Date.now(),
-    }));
-  }
-
   return {
     values,
     inputs,
-    fields: createFields(schema, { value: values, path: '', errors, update }),
+    fields: bindFields(values, errors),
     error: errors[''],
     setValues: (changes) => update((current) => ({ ...current, ...changes })),
   };

@@ -22,7 +22,7 @@ type Props = {
   /** Absent while the product or the comparison is incomplete. */
   rank?: RankedProduct;
   unitSymbol: string;
-  onRemove?: () => void;
+  onRemove?: (index: number) => void;
 };
 
 export function getDefaultProductName(index: number): string {
@@ -80,7 +80,7 @@ export function ProductCard({ index, fields, unitOptions, rank, unitSymbol, onRe
             variant="plain"
             color="secondaryText"
             accessibilityLabel={`Remove ${defaultName}`}
-            onPress={onRemove}
+            onPress={() => onRemove(index)}
             style={styles.removeButton}
           />
         )}

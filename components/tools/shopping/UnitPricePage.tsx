@@ -107,7 +107,7 @@ export function UnitPricePage(): ReactNode {
           unitOptions={unitOptions}
           rank={result?.ranking.find((rank) => rank.index === index)}
           unitSymbol={unitSymbol}
-          onRemove={products.canRemove ? () => products.removeItem(index) : undefined}
+          onRemove={products.canRemove ? products.removeItem : undefined}
         />
       ))}
       {products.canAppend && (

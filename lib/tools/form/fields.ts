@@ -31,66 +31,100 @@ export type Fields<Values> = {
   [Name in keyof Values]: [Values[Name]] extends [(infer Item)[]] ? ListField<Item> : Field<Values[Name]>;
 };
 
+type Update<Value> = (getNextValue: (value: Value) => Value) => void;
+
 /** A value, its position in the form, and a function that applies a change to its latest version. */
 type Binding<Value> = {
   value: Value;
   path: string;
   errors: FieldErrors;
-  update: (getNextValue: (value: Value) => Value) => void;
+  update: Update<Value>;
+  previousFieldsByPath: Map<string, Values>;
 };
 
 type Values = Record<string, unknown>;
+
+/** Returns the previous field of the path if `state` is unchanged. A changed field keeps its previous actions. */
+function reuseField(
+  { path, previousFieldsByPath }: Binding<unknown>,
+  state: Values,
+  actions: Values,
+): Values {
+  const previous = previousFieldsByPath.get(path);
+  if (previous && Object.keys(state).every((name) => state[name] === previous[name])) return previous;
+  const field = { ...actions, ...previous, ...state };
+  previousFieldsByPath.set(path, field);
+  return field;
+}
 
 function createField(schema: FieldSchema | undefined, binding: Binding<unknown>): unknown {
   const { value, path, errors, update } = binding;
   const innerSchema = schema && unwrapSchema(schema);
   if (innerSchema?.entries) return createFields(innerSchema, binding as Binding<Values>);
-  return {
-    value,
-    onChange: (nextValue: unknown) => update(() => nextValue),
-    error: errors[path],
-    range: schema && getRange(schema),
-    ...(innerSchema?.item && createListMembers(innerSchema, binding as Binding<unknown[]>)),
-  };
+  const list = innerSchema?.item && createListMembers(innerSchema, binding as Binding<unknown[]>);
+  return reuseField(
+    binding,
+    { value, error: errors[path], range: schema && getRange(schema), ...list?.state },
+    { onChange: (nextValue: unknown) => update(() => nextValue), ...list?.actions },
+  );
 }
 
 function createListMembers(
   schema: FieldSchema,
-  { value: items, path, errors, update }: Binding<unknown[]>,
-): object {
+  binding: Binding<unknown[]>,
+): { state: Values; actions: Values } {
+  const { value: items, path, update } = binding;
   const { minLength, maxLength } = getLengthLimits(schema);
   return {
-    items: items.map((value, index) =>
-      createField(schema.item, {
-        value,
-        path: joinPath(path, index),
-        errors,
-        update: (getNextItem) =>
-          update((list) => list.map((item, itemIndex) => (itemIndex === index ? getNextItem(item) : item))),
-      }),
-    ),
-    canAppend: items.length < maxLength,
-    canRemove: items.length > minLength,
-    appendItem: (item: unknown) => update((list) => (list.length < maxLength ? [...list, item] : list)),
-    removeItem: (index: number) =>
-      update((list) => (list.length > minLength ? list.filter((_, itemIndex) => itemIndex !== index) : list)),
+    state: {
+      items: items.map((value, index) =>
+        createField(schema.item, {
+          ...binding,
+          value,
+          path: joinPath(path, index),
+          update: (getNextItem) =>
+            update((list) => list.map((item, itemIndex) => (itemIndex === index ? getNextItem(item) : item))),
+        }),
+      ),
+      canAppend: items.length < maxLength,
+      canRemove: items.length > minLength,
+    },
+    actions: {
+      appendItem: (item: unknown) => update((list) => (list.length < maxLength ? [...list, item] : list)),
+      removeItem: (index: number) =>
+        update((list) =>
+          list.length > minLength ? list.filter((_, itemIndex) => itemIndex !== index) : list,
+        ),
+    },
   };
 }
 
-/** Returns a field for each property of `binding.value`. */
-export function createFields<FormValues extends Values>(
+function createFields<FormValues extends Values>(
   schema: FieldSchema,
-  { value: values, path, errors, update }: Binding<FormValues>,
+  binding: Binding<FormValues>,
 ): Fields<FormValues> {
+  const { value: values, path, update } = binding;
   const entries = getActiveEntries(schema, values);
   const fields = Object.entries(values).map(([name, value]) => [
     name,
     createField(entries[name], {
+      ...binding,
       value,
       path: joinPath(path, name),
-      errors,
       update: (getNextValue) => update((current) => ({ ...current, [name]: getNextValue(current[name]) })),
     }),
   ]);
   return Object.fromEntries(fields);
+}
+
+/**
+ * Returns a function that gives a field for each property of `values`. An unchanged field keeps its identity
+ * between calls, so that a keystroke renders only the control that it edits.
+ */
+export function createFieldBinder<FormValues extends Values>(
+  schema: FieldSchema,
+  update: Update<FormValues>,
+): (values: FormValues, errors: FieldErrors) => Fields<FormValues> {
+  const previousFieldsByPath = new Map<string, Values>();
+  return (value, errors) => createFields(schema, { value, path: '', errors, update, previousFieldsByPath });
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { Decimal } from '@/lib/decimal';
 import { NUMBER_FORMATS } from '@/lib/number-format/number-format';
-import { createFields } from '@/lib/tools/form/fields';
+import { createFieldBinder } from '@/lib/tools/form/fields';
 import { restoreValues } from '@/lib/tools/form/restore-values';
 import { validateValues } from '@/lib/tools/form/validate-values';
 import {
@@ -96,7 +96,7 @@ describe('a list field', () => {
   function applyEdit(edit) {
     let values = DEFAULTS;
     const update = (getNextValues) => (values = getNextValues(values));
-    edit(createFields(schema, { value: values, path: '', errors: {}, update }).fees);
+    edit(createFieldBinder(schema, update)(values, {}).fees);
     return values.fees;
   }
 
@@ -113,5 +113,32 @@ describe('a list field', () => {
 
   test('does not shrink below minLength', () => {
     expect(applyEdit((fees) => fees.removeItem(0))).toEqual(DEFAULTS.fees);
+  });
+});
+
+describe('field identity', () => {
+  function bindBeforeAndAfter(changes, errors = {}) {
+    const bindFields = createFieldBinder(schema, () => {});
+    return [bindFields(DEFAULTS, {}), bindFields({ ...DEFAULTS, ...changes }, errors)];
+  }
+
+  test('an unchanged field is the same object', () => {
+    const [before, after] = bindBeforeAndAfter({ price: '200' });
+    expect(after.monthCount).toBe(before.monthCount);
+  });
+
+  test('an unchanged field of a changed list is the same object', () => {
+    const [before, after] = bindBeforeAndAfter({ fees: [{ amount: '5' }, { amount: '6' }] });
+    expect(after.fees.items[0].amount).toBe(before.fees.items[0].amount);
+  });
+
+  test('a changed field has the new value and the same onChange', () => {
+    const [before, after] = bindBeforeAndAfter({ price: '200' });
+    expect(after.price).toMatchObject({ value: '200', onChange: before.price.onChange });
+  });
+
+  test('a field with the same value takes a new error', () => {
+    const [, after] = bindBeforeAndAfter({ price: '1' }, { deposit: 'The deposit is above the price.' });
+    expect(after.deposit.error).toBe('The deposit is above the price.');
   });
 });

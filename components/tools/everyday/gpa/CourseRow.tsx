@@ -17,7 +17,7 @@ type Props = {
   index: number;
   fields: Fields<{ name: string; grade: string; credits: string }>;
   scale: GradeScale;
-  onRemove: () => void;
+  onRemove: (index: number) => void;
 };
 
 export function CourseRow({ index, fields, scale, onRemove }: Props): ReactNode {
@@ -64,7 +64,7 @@ export function CourseRow({ index, fields, scale, onRemove }: Props): ReactNode 
         variant="plain"
         color="secondaryText"
         accessibilityLabel={`Remove ${fields.name.value || defaultName}`}
-        onPress={onRemove}
+        onPress={() => onRemove(index)}
         style={[styles.removeButton, !isLabelHidden && { marginTop: labelHeight + SPACE.sm }]}
       />
     </View>

@@ -62,7 +62,7 @@ export function GpaPage(): ReactNode {
             index={index}
             fields={course}
             scale={values.scale}
-            onRemove={() => courses.removeItem(index)}
+            onRemove={courses.removeItem}
           />
         ))}
         <Button
