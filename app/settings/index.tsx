@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DataSection } from '@/components/data/DataSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
@@ -7,27 +7,24 @@ import { HistorySection } from '@/components/settings/HistorySection';
 import { KeypadSection } from '@/components/settings/KeypadSection';
 import { ThemeSection } from '@/components/settings/ThemeSection';
 import { ToolsSection } from '@/components/settings/ToolsSection';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { Screen } from '@/components/ui/Screen';
 import { PremiumSection } from '@/components/upgrade/PremiumSection';
 
 export default function SettingsRoute(): ReactNode {
-  // The sections below the first screen render after the transition has started.
-  const isFirstRender = useDeferredValue(false, true);
   return (
     <Screen title="Settings">
       <ThemeSection />
       <DisplaySection />
-      {!isFirstRender && (
-        <>
-          <KeypadSection />
-          <HistorySection />
-          <FeedbackSection />
-          <ToolsSection />
-          <PremiumSection />
-          <DataSection />
-          <AboutSection />
-        </>
-      )}
+      <DeferredContent>
+        <KeypadSection />
+        <HistorySection />
+        <FeedbackSection />
+        <ToolsSection />
+        <PremiumSection />
+        <DataSection />
+        <AboutSection />
+      </DeferredContent>
     </Screen>
   );
 }

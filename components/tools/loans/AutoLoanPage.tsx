@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { calculateAutoLoan, type AutoLoanResult } from '@/lib/tools/auto-loan';
-import { DeferredContent } from '../charts/DeferredContent';
 import { ShareChartCard } from '../charts/ShareChartCard';
 import { CollapsibleSection } from '../shared/CollapsibleSection';
 import { FieldRow } from '../shared/FieldRow';

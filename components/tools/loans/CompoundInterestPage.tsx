@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { calculateCompoundInterest } from '@/lib/tools/compound-interest';
-import { DeferredContent } from '../charts/DeferredContent';
 import { CollapsibleSection } from '../shared/CollapsibleSection';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import {
   calculateCreditCardPayoff,
   getPayoff,
@@ -7,7 +8,6 @@ import {
   type CreditCardPayoffResult,
 } from '@/lib/tools/credit-card-payoff';
 import { formatMonthCount } from '@/lib/tools/finance/periods';
-import { DeferredContent } from '../charts/DeferredContent';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';
 import { PresetChips } from '../shared/PresetChips';

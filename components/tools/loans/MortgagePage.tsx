@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import type { Field } from '@/lib/tools/form/fields';
 import { calculateMortgage, convertDownPayment, type DownPaymentUnit } from '@/lib/tools/mortgage';
-import { DeferredContent } from '../charts/DeferredContent';
 import { CollapsibleSection } from '../shared/CollapsibleSection';
 import { FieldRow } from '../shared/FieldRow';
 import { MoneyField, NumberField, PercentField } from '../shared/NumberField';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { LATEST_TAX_YEAR } from '@/constants/us-payroll';
 import { useLocale } from '@/context/locale';
 import { formatCompactMoney, formatMoney, getCurrency } from '@/lib/number-format/format-money';
 import { calculatePaycheck } from '@/lib/tools/paycheck';
-import { DeferredContent } from '../charts/DeferredContent';
 import { ResultCard } from '../shared/ResultCard';
 import { ToolPage } from '../shared/ToolPage';
 import { NO_VALUE, useCurrency, useFormatters } from '../shared/use-formatters';
