@@ -24,6 +24,13 @@ test('acceptance check 12: Tool persistence', async () => {
   expect(getResult()).toHaveTextContent('$7.50');
 });
 
+test('a keystroke does not render another field', async () => {
+  await renderApp({ url });
+  const previousProps = getField('Tip').props;
+  fireEvent.changeText(getField('Bill'), '50');
+  expect(getField('Tip').props).toBe(previousProps);
+});
+
 describe('invalid input', () => {
   test.each([
     ['', 'Enter a number.'],
