@@ -26,15 +26,17 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
   const decimalPlaces = useSetting('decimalPlaces');
   const history = useActiveSession((state) => state.history);
   const [searchText, setSearchText] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [operator, setOperator] = useState<HistoryOperator | null>(null);
   const [menuEntry, setMenuEntry] = useState<HistoryEntry | null>(null);
   const [commentEntry, setCommentEntry] = useState<HistoryEntry | null>(null);
 
-  // The field shows a typed character before the list is rendered for it.
+  // The field and the chips show a change before the list is rendered for it.
   const listedSearchText = useDeferredValue(searchText).trim();
+  const listedOperator = useDeferredValue(operator);
   const query = parseSearchQuery(listedSearchText, numberFormat);
-  const matches = searchHistory(history, { query, operator, decimalPlaces });
-  const isFiltered = listedSearchText !== '' || operator !== null;
+  const matches = searchHistory(history, { query, operator: listedOperator, decimalPlaces });
+  const isFiltered = listedSearchText !== '' || listedOperator !== null;
 
   function insertResult({ result }: HistoryEntry): void {
     calculator.insertValue(result);
@@ -45,6 +47,11 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
     Keyboard.dismiss();
     playHaptic('long-press');
     setMenuEntry(entry);
+  }
+
+  function startSearch(): void {
+    setIsSearchFocused(true);
+    indexHistory(history, decimalPlaces);
   }
 
   function clearFilter(): void {
@@ -62,7 +69,8 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
             disableFullscreenUI
             value={searchText}
             onChangeText={setSearchText}
-            onFocus={() => indexHistory(history, decimalPlaces)}
+            onFocus={startSearch}
+            onBlur={() => setIsSearchFocused(false)}
             containerStyle={styles.filter}
           />
           <OperatorChips value={operator} onChange={setOperator} style={styles.filter} />
@@ -71,7 +79,8 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
       <SearchQueryContext value={query}>
         <HistoryList
           entries={matches}
-          filterKey={`${operator} ${listedSearchText}`}
+          filterKey={`${listedOperator} ${listedSearchText}`}
+          isSearchFocused={isSearchFocused}
           emptyState={<EmptyHistory onClearFilter={clearFilter} onClose={onClose} />}
           onInsert={insertResult}
           onOpenMenu={openEntryMenu}

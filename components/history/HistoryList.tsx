@@ -14,7 +14,8 @@ import { HistoryCard } from './HistoryCard';
 // Only the top of the list is visible when the sheet starts to slide in.
 const INITIAL_ROW_COUNT = 4;
 const BATCH_ROW_COUNT = 8;
-const RENDERED_VIEWPORT_COUNT = 3;
+// In viewport heights. A drag ends the search field's focus, so a keystroke renders no row outside the viewport.
+const RENDER_WINDOW_SIZES = { scrolling: 3, typing: 1 };
 
 type RowProps = {
   onInsert: (entry: HistoryEntry) => void;
@@ -26,6 +27,7 @@ type Props = RowProps & {
   entries: HistoryEntry[];
   /** A change scrolls to the top. An edit of `entries` alone keeps the scroll offset. */
   filterKey: string;
+  isSearchFocused: boolean;
   emptyState: ReactElement;
 };
 
@@ -39,7 +41,14 @@ function useForegroundTime(): number {
   return timestamp;
 }
 
-export function HistoryList({ entries, filterKey, emptyState, onInsert, onOpenMenu }: Props): ReactNode {
+export function HistoryList({
+  entries,
+  filterKey,
+  isSearchFocused,
+  emptyState,
+  onInsert,
+  onOpenMenu,
+}: Props): ReactNode {
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   const now = useForegroundTime();
   const scrolledFilterKeyRef = useRef(filterKey);
@@ -69,7 +78,7 @@ export function HistoryList({ entries, filterKey, emptyState, onInsert, onOpenMe
       renderItem={renderRow}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={BATCH_ROW_COUNT}
-      windowSize={RENDERED_VIEWPORT_COUNT}
+      windowSize={isSearchFocused ? RENDER_WINDOW_SIZES.typing : RENDER_WINDOW_SIZES.scrolling}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       ListEmptyComponent={emptyState}
