@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { PickerOption } from '@/components/tools/shared/OptionPickerDialog';
@@ -25,9 +25,11 @@ export function CurrencyPicker(): ReactNode {
   const selectedCode = useSetting('currencyCode');
   const updateSettings = useUpdateSettings();
 
-  const matches = searchCurrencies(query).map(createOption);
+  // The field shows a typed character before the list is rendered for it.
+  const listedQuery = useDeferredValue(query);
+  const matches = searchCurrencies(listedQuery).map(createOption);
   const options =
-    query.trim() === ''
+    listedQuery.trim() === ''
       ? [
           { value: null, label: 'Match device', description: getCurrencyName(device.currencyCode) },
           ...matches.filter(({ value }) => value === selectedCode),

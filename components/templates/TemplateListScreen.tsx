@@ -17,6 +17,9 @@ import { openTemplateEditor } from './template-routes';
 import { TemplateCard } from './TemplateCard';
 import { TEMPLATE_LIMIT_MESSAGE, useTemplates } from './use-templates';
 
+// In viewport heights. The default, 21, would mount every template.
+const RENDER_WINDOW_SIZE = 5;
+
 export function TemplateListScreen(): ReactNode {
   const { toasts } = useStores();
   const { templates, isFull, addTemplate, deleteTemplate } = useTemplates();
@@ -44,6 +47,7 @@ export function TemplateListScreen(): ReactNode {
       <FlatList
         data={templates}
         renderItem={({ item }) => <TemplateCard template={item} onOpenMenu={setMenuTemplate} />}
+        windowSize={RENDER_WINDOW_SIZE}
         ListEmptyComponent={
           <MessageState
             icon="documents-outline"

@@ -6,6 +6,8 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 
+export const MIN_ROW_HEIGHT = 56;
+
 type Props = Omit<TouchableProps, 'accessibilityLabel' | 'children'> & {
   title: string;
   subtitle?: string;
@@ -55,7 +57,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 56,
+    minHeight: MIN_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

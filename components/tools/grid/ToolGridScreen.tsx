@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { MessageState } from '@/components/ui/MessageState';
@@ -16,6 +16,8 @@ import { useSelectTool } from '../shared/use-select-tool';
 import { ToolTile } from './ToolTile';
 
 const MIN_TILE_WIDTH = 140;
+// The other sections are below a phone's first screen, and render after the transition has started.
+const INITIAL_SECTION_COUNT = 2;
 
 export function ToolGridScreen(): ReactNode {
   const [query, setQuery] = useState('');
@@ -24,7 +26,10 @@ export function ToolGridScreen(): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const contentWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * GUTTER;
   const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_TILE_WIDTH * Math.max(1, fontScale))));
-  const sections = getToolSections(query, preferences.favoriteToolIds);
+  // null in the first render. The field shows a typed character before the tiles are rendered for it.
+  const listedQuery = useDeferredValue(query, null);
+  const allSections = getToolSections(listedQuery ?? '', preferences.favoriteToolIds);
+  const sections = listedQuery === null ? allSections.slice(0, INITIAL_SECTION_COUNT) : allSections;
 
   function openTool(toolId: ToolId): void {
     selectTool(toolId);

@@ -1,11 +1,11 @@
 import { Portal } from '@gorhom/portal';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { DialogPanel, dialogStyles } from '@/components/ui/Dialog';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, MIN_ROW_HEIGHT } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { PaletteContext, usePalette } from '@/context/palette';
 import { rankByQuery } from '@/lib/text-search';
@@ -53,6 +53,10 @@ function OptionPickerPanel<Value>({ title, options, value, onSelect, onClose }: 
     option.description,
     ...(option.synonyms ?? []),
   ]);
+  // The rows below the window follow in an interruptible render, so that opening and typing do not wait for them.
+  const isSettled = useDeferredValue(query, null) === query;
+  const windowRowCount = Math.ceil(useWindowDimensions().height / MIN_ROW_HEIGHT);
+  const rowCount = Math.min(MAX_VISIBLE_OPTION_COUNT, isSettled ? Infinity : windowRowCount);
   return (
     <DialogPanel
       title={title}
@@ -64,7 +68,7 @@ function OptionPickerPanel<Value>({ title, options, value, onSelect, onClose }: 
         <SearchField label="Search" value={query} onChangeText={setQuery} />
       )}
       <View role="radiogroup" accessibilityLabel={title} style={dialogStyles.rows}>
-        {matches.slice(0, MAX_VISIBLE_OPTION_COUNT).map((option) => (
+        {matches.slice(0, rowCount).map((option) => (
           <ListRow
             key={String(option.value)}
             role="radio"
