@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 /** Chooses `file`, a path or a payload, in the picker that "Restore a backup" opens. */
-export async function chooseBackupFile(page: Page, file) {
+export async function chooseBackupFile(page: Page, file: Parameters<FileChooser['setFiles']>[0]) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Restore a backup/ }).click();
   await (await chooser).setFiles(file);
