@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { bmiBmrSchema, calculateBmiBmr, MIN_ADULT_AGE, type BmiBmr } from '@/lib/tools/bmi-bmr';
 import { convertMeasurements } from '@/lib/tools/body-measurements';
 import { defineToolForm } from '@/lib/tools/form/form-definition';
@@ -122,7 +123,7 @@ export function BmiBmrPage(): ReactNode {
           />
         </CollapsibleSection>
       </Card>
-      {result && <BmiDetails result={result} weightUnit={weightUnit} />}
+      <DeferredContent>{result && <BmiDetails result={result} weightUnit={weightUnit} />}</DeferredContent>
     </ToolPage>
   );
 }
