@@ -8,4 +8,5 @@ export default defineConfig({
   workers: 1,
   timeout: 600_000,
   reporter: 'dot',
+  reportSlowTests: null,
 });
