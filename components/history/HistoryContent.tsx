@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/ui/SearchField';
 import { TextPromptDialog } from '@/components/ui/TextPromptDialog';
@@ -31,12 +31,10 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
   const [menuEntry, setMenuEntry] = useState<HistoryEntry | null>(null);
   const [commentEntry, setCommentEntry] = useState<HistoryEntry | null>(null);
 
-  // The field and the chips show a change before the list is rendered for it.
-  const listedSearchText = useDeferredValue(searchText).trim();
-  const listedOperator = useDeferredValue(operator);
-  const query = parseSearchQuery(listedSearchText, numberFormat);
-  const matches = searchHistory(history, { query, operator: listedOperator, decimalPlaces });
-  const isFiltered = listedSearchText !== '' || listedOperator !== null;
+  const trimmedSearchText = searchText.trim();
+  const query = parseSearchQuery(trimmedSearchText, numberFormat);
+  const matches = searchHistory(history, { query, operator, decimalPlaces });
+  const isFiltered = trimmedSearchText !== '' || operator !== null;
 
   function insertResult({ result }: HistoryEntry): void {
     calculator.insertValue(result);
@@ -79,7 +77,7 @@ export function HistoryContent({ onClose }: { onClose: () => void }): ReactNode 
       <SearchQueryContext value={query}>
         <HistoryList
           entries={matches}
-          filterKey={`${listedOperator} ${listedSearchText}`}
+          filterKey={`${operator} ${trimmedSearchText}`}
           isSearchFocused={isSearchFocused}
           emptyState={<EmptyHistory onClearFilter={clearFilter} onClose={onClose} />}
           onInsert={insertResult}

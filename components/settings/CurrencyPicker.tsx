@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { PickerOption } from '@/components/tools/shared/OptionPickerDialog';
@@ -25,11 +25,9 @@ export function CurrencyPicker(): ReactNode {
   const selectedCode = useSetting('currencyCode');
   const updateSettings = useUpdateSettings();
 
-  // The field shows a typed character before the list is rendered for it.
-  const listedQuery = useDeferredValue(query);
-  const matches = searchCurrencies(listedQuery).map(createOption);
+  const matches = searchCurrencies(query).map(createOption);
   const options =
-    listedQuery.trim() === ''
+    query.trim() === ''
       ? [
           { value: null, label: 'Match device', description: getCurrencyName(device.currencyCode) },
           ...matches.filter(({ value }) => value === selectedCode),
