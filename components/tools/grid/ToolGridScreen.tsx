@@ -16,8 +16,8 @@ import { useSelectTool } from '../shared/use-select-tool';
 import { ToolTile } from './ToolTile';
 
 const MIN_TILE_WIDTH = 140;
-// The other sections are below a phone's first screen, and render after the transition has started.
-const INITIAL_SECTION_COUNT = 2;
+// The last sections are below a phone's first screen, and render after the transition has started.
+const DEFERRED_SECTION_COUNT = 2;
 
 export function ToolGridScreen(): ReactNode {
   const [query, setQuery] = useState('');
@@ -29,7 +29,7 @@ export function ToolGridScreen(): ReactNode {
   // null in the first render. The field shows a typed character before the tiles are rendered for it.
   const listedQuery = useDeferredValue(query, null);
   const allSections = getToolSections(listedQuery ?? '', preferences.favoriteToolIds);
-  const sections = listedQuery === null ? allSections.slice(0, INITIAL_SECTION_COUNT) : allSections;
+  const sections = listedQuery === null ? allSections.slice(0, -DEFERRED_SECTION_COUNT) : allSections;
 
   function openTool(toolId: ToolId): void {
     selectTool(toolId);
